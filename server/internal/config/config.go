@@ -1,13 +1,17 @@
 // Package config loads and validates the environment and the YAML configuration file.
 package config
 
-import "time"
+import (
+	"slices"
+	"time"
+)
 
 // Config is the content of the file at PRICEHOP_CONFIG, with defaults applied.
 type Config struct {
 	Rates        Rates                  `yaml:"rates"`
 	Offers       Offers                 `yaml:"offers"`
 	PriceHistory PriceHistory           `yaml:"price_history"`
+	Schedules    Schedules              `yaml:"schedules"`
 	Countries    []Country              `yaml:"countries"`
 	CustomsAreas map[string]CustomsArea `yaml:"customs_areas"`
 	Stores       []Store                `yaml:"stores"`
@@ -30,11 +34,20 @@ type PriceHistory struct {
 	RetentionDays int  `yaml:"retention_days"`
 }
 
+// Schedules holds a cron expression, in UTC, for each scheduled job.
+type Schedules struct {
+	ImportFeeds   string `yaml:"import_feeds"`
+	ImportRates   string `yaml:"import_rates"`
+	CurateDeals   string `yaml:"curate_deals"`
+	DeleteExpired string `yaml:"delete_expired"`
+}
+
 // Country is a delivery destination.
 type Country struct {
-	Code        string  `yaml:"code"`
-	VATPercent  float64 `yaml:"vat_percent"`
-	CustomsArea string  `yaml:"customs_area"`
+	Code       string  `yaml:"code"`
+	VATPercent float64 `yaml:"vat_percent"`
+	// CustomsArea is a key of Config.CustomsAreas; empty means that the country is in no shared area.
+	CustomsArea string `yaml:"customs_area"`
 }
 
 // CustomsArea holds the charges for parcels that enter the area, as decimal amounts in Currency.
@@ -81,4 +94,13 @@ type Feed struct {
 	Encoding string `yaml:"encoding"`
 	// DecimalSeparator is ".", "," or empty.
 	DecimalSeparator string `yaml:"decimal_separator"`
+}
+
+// FindCountry returns the configured country with the ISO 3166-1 code.
+func (c Config) FindCountry(code string) (Country, bool) {
+	index := slices.IndexFunc(c.Countries, func(country Country) bool { return country.Code == code })
+	if index < 0 {
+		return Country{}, false
+	}
+	return c.Countries[index], true
 }
