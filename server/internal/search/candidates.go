@@ -1,0 +1,61 @@
+package search
+
+import (
+	"cmp"
+	"slices"
+
+	"github.com/RoaringBitmap/roaring/v2"
+)
+
+// partition is a set of postings that match the same ones of the first nextClause clauses.
+type partition struct {
+	postings   *roaring.Bitmap
+	nextClause int
+	// missedWeight is the sum of the weights of the clauses that the postings do not match.
+	missedWeight float64
+}
+
+// selectCandidates returns the limit postings that match the greatest sum of clause weights,
+// best first. It always splits the partition that has missed the least weight, so it
+// intersects only the bitmaps that the result needs.
+func selectCandidates(clauses []*clause, limit int) []uint32 {
+	clauses = slices.SortedStableFunc(slices.Values(clauses), func(a, b *clause) int { return cmp.Compare(b.weight, a.weight) })
+
+	// The first partitions overlap, which saves a union of all postings; selected removes the duplicates.
+	var queue []partition
+	missedWeight := 0.0
+	for index, clause := range clauses {
+		queue = enqueuePartition(queue, partition{clause.postings, index + 1, missedWeight})
+		missedWeight += clause.weight
+	}
+
+	var candidates []uint32
+	selected := roaring.New()
+	for len(queue) > 0 && len(candidates) < limit {
+		best := queue[0]
+		queue = queue[1:]
+		if best.nextClause < len(clauses) {
+			clause := clauses[best.nextClause]
+			matching := roaring.And(best.postings, clause.postings)
+			others := roaring.AndNot(best.postings, matching)
+			queue = enqueuePartition(queue, partition{matching, best.nextClause + 1, best.missedWeight})
+			queue = enqueuePartition(queue, partition{others, best.nextClause + 1, best.missedWeight + clause.weight})
+			continue
+		}
+		for iterator := best.postings.Iterator(); iterator.HasNext() && len(candidates) < limit; {
+			if posting := iterator.Next(); selected.CheckedAdd(posting) {
+				candidates = append(candidates, posting)
+			}
+		}
+	}
+	return candidates
+}
+
+// enqueuePartition keeps queue sorted by missedWeight.
+func enqueuePartition(queue []partition, added partition) []partition {
+	if added.postings.IsEmpty() {
+		return queue
+	}
+	index, _ := slices.BinarySearchFunc(queue, added, func(a, b partition) int { return cmp.Compare(a.missedWeight, b.missedWeight) })
+	return slices.Insert(queue, index, added)
+}

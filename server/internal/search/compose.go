@@ -1,0 +1,87 @@
+package search
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"pricehop/internal/search/analysis"
+)
+
+// listPartialClauses returns the clauses of a query whose last word may be
+// incomplete, and whether a word was not found as typed.
+func listPartialClauses(ctx context.Context, pool *pgxpool.Pool, query analysis.Text) ([]*clause, bool, error) {
+	clauses, err := listClauses(ctx, pool, query)
+	if err != nil {
+		return nil, false, err
+	}
+	last := clauses[len(clauses)-1]
+	completions, err := listCompletions(ctx, pool, []string{last.word}, completionRowLimit)
+	if err != nil {
+		return nil, false, err
+	}
+	last.readings = append(last.readings, completions...)
+	if !slices.ContainsFunc(clauses, func(clause *clause) bool { return len(clause.readings) == 0 }) {
+		return clauses, false, nil
+	}
+	if err := correctUnknownWords(ctx, pool, clauses); err != nil {
+		return nil, false, err
+	}
+	if len(last.readings) == 0 {
+		last.readings, err = listEditedCompletions(ctx, pool, last.word)
+	}
+	return clauses, true, err
+}
+
+// getCorrectedKey returns the phrase key of the first reading of each clause.
+func getCorrectedKey(clauses []*clause) string {
+	words := make([]string, len(clauses))
+	for index, clause := range clauses {
+		words[index] = clause.word
+		if len(clause.readings) > 0 {
+			words[index] = strings.Join(clause.readings[0].terms, " ")
+		}
+	}
+	return analysis.Parse(strings.Join(words, " ")).GetKey()
+}
+
+// composeSuggestions spells the query as the best matching products do, for a query that starts no phrase.
+func composeSuggestions(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) ([]string, error) {
+	if err := loadPostings(ctx, pool, clauses); err != nil {
+		return nil, err
+	}
+	results, err := rankCandidates(ctx, pool, clauses, selectCandidates(clauses, suggestCandidateCount))
+	if err != nil {
+		return nil, err
+	}
+	var suggestions []string
+	for _, result := range results {
+		if countMatches(result.matches) >= countMatches(results[0].matches) {
+			suggestions = append(suggestions, formatMatches(result.matches))
+		}
+	}
+	return selectDistinct(suggestions), nil
+}
+
+func countMatches(matches []match) int {
+	count := 0
+	for _, match := range matches {
+		if match.factor > 0 {
+			count++
+		}
+	}
+	return count
+}
+
+func formatMatches(matches []match) string {
+	var words []string
+	for _, match := range matches {
+		if match.factor > 0 {
+			words = append(words, match.text.Format(match.start, match.end))
+		}
+	}
+	// Clauses that were read as one joined term have the same match.
+	return strings.Join(slices.Compact(words), " ")
+}

@@ -1,0 +1,96 @@
+package search
+
+import (
+	"cmp"
+	"context"
+	"maps"
+	"slices"
+	"unicode/utf8"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"pricehop/internal/search/analysis"
+)
+
+const (
+	// maxCorrectedWords bounds the work for a query of unknown words.
+	maxCorrectedWords = 3
+	maxCorrections    = 3
+	maxCompletions    = 8
+	// The limits are in rows of search_postings.
+	completionRowLimit       = 300
+	editedCompletionRowLimit = 16
+	minEditedPrefixRunes     = 4
+)
+
+// correctUnknownWords gives readings to the clauses that have none.
+func correctUnknownWords(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) error {
+	correctedCount := 0
+	for _, clause := range clauses {
+		if len(clause.readings) > 0 || clause.isStopWord || correctedCount == maxCorrectedWords {
+			continue
+		}
+		readings, err := listCorrections(ctx, pool, clause.word)
+		if err != nil {
+			return err
+		}
+		clause.readings = readings
+		correctedCount++
+	}
+	return nil
+}
+
+// listCorrections reads word as the start of a term, as a term with one typo, or else as two terms.
+func listCorrections(ctx context.Context, pool *pgxpool.Pool, word string) ([]reading, error) {
+	completions, err := listCompletions(ctx, pool, []string{word}, completionRowLimit)
+	if err != nil {
+		return nil, err
+	}
+	// A model number that is one edit away is another product.
+	if len(completions) > 0 && analysis.HasDigit(word) {
+		return completions, nil
+	}
+	edits, splits := analysis.ListEdits(word), analysis.ListSplits(word)
+	counts, err := countTerms(ctx, pool, append(slices.Concat(splits...), edits...))
+	if err != nil {
+		return nil, err
+	}
+	corrections := append(selectMostFrequent(edits, counts, maxCorrections), completions...)
+	if len(corrections) > 0 || len(splits) == 0 {
+		return corrections, nil
+	}
+	split := slices.MaxFunc(splits, func(a, b []string) int { return counts.countRarest(a) - counts.countRarest(b) })
+	return keepIndexed([]reading{newReading(correctionFactor, split...)}, counts), nil
+}
+
+// listEditedCompletions reads word as the start of a term, typed with one typo.
+func listEditedCompletions(ctx context.Context, pool *pgxpool.Pool, word string) ([]reading, error) {
+	if utf8.RuneCountInString(word) < minEditedPrefixRunes {
+		return nil, nil
+	}
+	return listCompletions(ctx, pool, analysis.ListEdits(word), editedCompletionRowLimit)
+}
+
+func listCompletions(ctx context.Context, pool *pgxpool.Pool, prefixes []string, rowLimit int) ([]reading, error) {
+	counts, err := countCompletions(ctx, pool, prefixes, rowLimit)
+	if err != nil {
+		return nil, err
+	}
+	return selectMostFrequent(slices.Collect(maps.Keys(counts)), counts, maxCompletions), nil
+}
+
+// selectMostFrequent returns readings for the most frequent of the indexed terms.
+func selectMostFrequent(terms []string, counts termCounts, limit int) []reading {
+	var indexed []string
+	for _, term := range terms {
+		if counts[term] > 0 {
+			indexed = append(indexed, term)
+		}
+	}
+	slices.SortFunc(indexed, func(a, b string) int { return cmp.Or(counts[b]-counts[a], cmp.Compare(a, b)) })
+	var readings []reading
+	for _, term := range indexed[:min(limit, len(indexed))] {
+		readings = append(readings, newReading(correctionFactor, term))
+	}
+	return readings
+}
