@@ -49,8 +49,8 @@ func (v *validator) checkCurrency(key, code string) {
 }
 
 func (v *validator) checkAmount(key, text string) {
-	amount, err := money.ParseDecimal(text)
-	v.check(err == nil && amount >= 0, key, "%q is not a decimal amount, such as 4.90", text)
+	_, err := money.ParseDecimal(text)
+	v.check(err == nil, key, "%q is not a decimal amount, such as 4.90", text)
 }
 
 func (v *validator) checkOptionalAmount(key, text string) {

@@ -2,24 +2,36 @@
 package database
 
 import (
+	"cmp"
 	"context"
-	"errors"
 	"fmt"
+	"time"
 
-	"github.com/golang-migrate/migrate/v4"
-	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
-	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgconn/ctxwatch"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
+)
 
-	"pricehop/migrations"
+const (
+	defaultConnectTimeout = 5 * time.Second
+	// Interrupting a query closes its connection. The app cancels a request at each
+	// keystroke, so a cancelled query gets this long to finish first.
+	cancellationDelay = 100 * time.Millisecond
 )
 
 // Connect opens a connection pool for databaseURL and verifies that the server responds.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
+	poolConfig.ConnConfig.BuildContextWatcherHandler = func(connection *pgconn.PgConn) ctxwatch.Handler {
+		return &pgconn.DeadlineContextWatcherHandler{Conn: connection.Conn(), DeadlineDelay: cancellationDelay}
+	}
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create the connection pool: %w", err)
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()
@@ -28,24 +40,12 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
-// Migrate applies all pending migrations.
-func Migrate(pool *pgxpool.Pool) error {
-	source, err := iofs.New(migrations.Files, ".")
+// IsReadOnly reports whether the server refuses writes, as a hot standby does.
+func IsReadOnly(ctx context.Context, pool *pgxpool.Pool) (bool, error) {
+	var isReadOnly bool
+	err := pool.QueryRow(ctx, `SELECT current_setting('transaction_read_only')::boolean`).Scan(&isReadOnly)
 	if err != nil {
-		return fmt.Errorf("read migrations: %w", err)
+		return false, fmt.Errorf("read transaction_read_only: %w", err)
 	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(pool), &migratepgx.Config{})
-	if err != nil {
-		return fmt.Errorf("open migration driver: %w", err)
-	}
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
-	if err != nil {
-		return fmt.Errorf("create migrator: %w", err)
-	}
-	upErr := migrator.Up()
-	sourceErr, driverErr := migrator.Close()
-	if upErr != nil && !errors.Is(upErr, migrate.ErrNoChange) {
-		return fmt.Errorf("apply migrations: %w", upErr)
-	}
-	return errors.Join(sourceErr, driverErr)
+	return isReadOnly, nil
 }
