@@ -32,6 +32,8 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(
 		newMigrateCommand(),
+		newCurateDealsCommand(),
+		newServeCommand(),
 	)
 	return root
 }
