@@ -43,7 +43,7 @@ func Open(ctx context.Context, source string, limits Limits) (io.ReadCloser, err
 func openRaw(ctx context.Context, source string, limits Limits) (io.ReadCloser, error) {
 	scheme, _, isURL := strings.Cut(source, "://")
 	if !isURL {
-		return openFile(source)
+		return openFile(ctx, source)
 	}
 	if !strings.EqualFold(scheme, "http") && !strings.EqualFold(scheme, "https") {
 		return nil, errors.New("source must be a path, or an http or https URL")
@@ -51,12 +51,25 @@ func openRaw(ctx context.Context, source string, limits Limits) (io.ReadCloser, 
 	return openURL(ctx, source, limits)
 }
 
-func openFile(path string) (io.ReadCloser, error) {
-	file, err := os.Open(path) //nolint:gosec // The operator chooses the path.
+func openFile(ctx context.Context, path string) (io.ReadCloser, error) {
+	file, err := os.Open(path)
 	if err != nil {
 		return nil, fmt.Errorf("open source file: %w", removePath(err))
 	}
-	return file, nil
+	return cancellableFile{ReadCloser: file, ctx: ctx}, nil
+}
+
+// cancellableFile stops reading when ctx ends, as a response body does.
+type cancellableFile struct {
+	io.ReadCloser
+	ctx context.Context
+}
+
+func (f cancellableFile) Read(buffer []byte) (int, error) {
+	if err := f.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return f.ReadCloser.Read(buffer)
 }
 
 func removePath(err error) error {
