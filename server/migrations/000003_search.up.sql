@@ -6,6 +6,8 @@ CREATE TABLE search_documents (
     product_id  bigint   NOT NULL UNIQUE,
     store_count smallint NOT NULL,
     titles      text[]   NOT NULL,
+    -- The language of each title.
+    languages   text[]   NOT NULL,
     brands      text[]   NOT NULL
 ) WITH (fillfactor = 80);
 
@@ -46,8 +48,8 @@ BEGIN
 END
 $$;
 
--- Only active stores are indexed.
-CREATE TRIGGER stores_active_changed
-AFTER UPDATE OF active ON stores
-FOR EACH ROW WHEN (OLD.active <> NEW.active)
+-- Only active stores are indexed, each in its language.
+CREATE TRIGGER stores_search_changed
+AFTER UPDATE OF active, language ON stores
+FOR EACH ROW WHEN (OLD.active <> NEW.active OR OLD.language <> NEW.language)
 EXECUTE FUNCTION queue_store_products();

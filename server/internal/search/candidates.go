@@ -7,26 +7,26 @@ import (
 	"github.com/RoaringBitmap/roaring/v2"
 )
 
-// partition is a set of postings that match the same ones of the first nextClause clauses.
+// partition is a set of postings that match the same ones of the first nextCriterion criteria.
 type partition struct {
-	postings   *roaring.Bitmap
-	nextClause int
-	// missedWeight is the sum of the weights of the clauses that the postings do not match.
+	postings      *roaring.Bitmap
+	nextCriterion int
+	// missedWeight is the sum of the weights of the criteria that the postings do not match.
 	missedWeight float64
 }
 
-// selectCandidates returns the limit postings that match the greatest sum of clause weights,
+// selectCandidates returns the limit postings that match the greatest sum of weights,
 // best first. It always splits the partition that has missed the least weight, so it
 // intersects only the bitmaps that the result needs.
-func selectCandidates(clauses []*clause, limit int) []uint32 {
-	clauses = slices.SortedStableFunc(slices.Values(clauses), func(a, b *clause) int { return cmp.Compare(b.weight, a.weight) })
+func selectCandidates(criteria []criterion, limit int) []uint32 {
+	criteria = slices.SortedStableFunc(slices.Values(criteria), func(a, b criterion) int { return cmp.Compare(b.weight, a.weight) })
 
 	// The first partitions overlap, which saves a union of all postings; selected removes the duplicates.
 	var queue []partition
 	missedWeight := 0.0
-	for index, clause := range clauses {
-		queue = enqueuePartition(queue, partition{clause.postings, index + 1, missedWeight})
-		missedWeight += clause.weight
+	for index, criterion := range criteria {
+		queue = enqueuePartition(queue, partition{criterion.postings, index + 1, missedWeight})
+		missedWeight += criterion.weight
 	}
 
 	var candidates []uint32
@@ -34,12 +34,12 @@ func selectCandidates(clauses []*clause, limit int) []uint32 {
 	for len(queue) > 0 && len(candidates) < limit {
 		best := queue[0]
 		queue = queue[1:]
-		if best.nextClause < len(clauses) {
-			clause := clauses[best.nextClause]
-			matching := roaring.And(best.postings, clause.postings)
+		if best.nextCriterion < len(criteria) {
+			criterion := criteria[best.nextCriterion]
+			matching := roaring.And(best.postings, criterion.postings)
 			others := roaring.AndNot(best.postings, matching)
-			queue = enqueuePartition(queue, partition{matching, best.nextClause + 1, best.missedWeight})
-			queue = enqueuePartition(queue, partition{others, best.nextClause + 1, best.missedWeight + clause.weight})
+			queue = enqueuePartition(queue, partition{matching, best.nextCriterion + 1, best.missedWeight})
+			queue = enqueuePartition(queue, partition{others, best.nextCriterion + 1, best.missedWeight + criterion.weight})
 			continue
 		}
 		for iterator := best.postings.Iterator(); iterator.HasNext() && len(candidates) < limit; {

@@ -49,10 +49,11 @@ func getCorrectedKey(clauses []*clause) string {
 
 // composeSuggestions spells the query as the best matching products do, for a query that starts no phrase.
 func composeSuggestions(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) ([]string, error) {
-	if err := loadPostings(ctx, pool, clauses); err != nil {
+	criteria, err := loadCriteria(ctx, pool, clauses)
+	if err != nil {
 		return nil, err
 	}
-	results, err := rankCandidates(ctx, pool, clauses, selectCandidates(clauses, suggestCandidateCount))
+	results, err := rankCandidates(ctx, pool, clauses, selectCandidates(criteria, suggestCandidateCount))
 	if err != nil {
 		return nil, err
 	}

@@ -21,6 +21,10 @@ const (
 	completionRowLimit       = 300
 	editedCompletionRowLimit = 16
 	minEditedPrefixRunes     = 4
+	// In a large catalogue, some titles contain the same typo as the query. A word in at
+	// most maxTypoDocuments is also read as a term that is typoRatio times as frequent.
+	maxTypoDocuments = 5
+	typoRatio        = 100
 )
 
 // correctUnknownWords gives readings to the clauses that have none.
@@ -35,6 +39,26 @@ func correctUnknownWords(ctx context.Context, pool *pgxpool.Pool, clauses []*cla
 			return err
 		}
 		clause.readings = readings
+		correctedCount++
+	}
+	return nil
+}
+
+// correctRareWords adds readings to the clauses whose word is probably a typo in a few titles as well.
+func correctRareWords(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) error {
+	correctedCount := 0
+	for _, clause := range clauses {
+		isRare := clause.documentCount > 0 && clause.documentCount <= maxTypoDocuments
+		if !isRare || analysis.HasDigit(clause.word) || correctedCount == maxCorrectedWords {
+			continue
+		}
+		edits := analysis.ListEdits(clause.word)
+		counts, err := countTerms(ctx, pool, edits)
+		if err != nil {
+			return err
+		}
+		maps.DeleteFunc(counts, func(_ string, count int) bool { return count < typoRatio*clause.documentCount })
+		clause.readings = append(clause.readings, selectMostFrequent(edits, counts, 1)...)
 		correctedCount++
 	}
 	return nil

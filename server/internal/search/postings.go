@@ -3,57 +3,77 @@ package search
 import (
 	"context"
 	"fmt"
-	"math"
+	"slices"
 
 	"github.com/RoaringBitmap/roaring/v2"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-// stopWordFactor keeps a stop word from deciding the ranking in a catalogue where it is rare.
-const stopWordFactor = 0.2
+// criterion is a set of postings, with the weight that being in it adds to a candidate.
+type criterion struct {
+	postings *roaring.Bitmap
+	weight   float64
+}
 
-// loadPostings sets the postings and the weight of each clause.
-func loadPostings(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) error {
+// loadCriteria returns the criteria for selecting candidates, and sets the weight of each clause.
+func loadCriteria(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) ([]criterion, error) {
 	var terms []string
 	for _, clause := range clauses {
 		terms = append(terms, listTerms(clause.readings)...)
 	}
+	postings, documentCount, err := loadPostings(ctx, pool, terms)
+	if err != nil {
+		return nil, err
+	}
+	var criteria []criterion
+	for _, clause := range clauses {
+		matching := postings.combine(clause.readings)
+		clause.weight = computeWeight(clause, int(matching.GetCardinality()), documentCount)
+		criteria = append(criteria, criterion{matching, clause.weight})
+
+		// A correction must not displace the few products that have the word as typed.
+		typed := slices.DeleteFunc(slices.Clone(clause.readings), func(r reading) bool { return r.factor == correctionFactor })
+		if len(typed) > 0 && len(typed) < len(clause.readings) {
+			criteria = append(criteria, criterion{postings.combine(typed), clause.weight * (1 - correctionFactor)})
+		}
+	}
+	return criteria, nil
+}
+
+// termPostings maps a term to the bitmaps of its blocks.
+type termPostings map[string][]*roaring.Bitmap
+
+// loadPostings returns the postings of terms and the number of documents.
+func loadPostings(ctx context.Context, pool *pgxpool.Pool, terms []string) (termPostings, int, error) {
 	rows, _ := pool.Query(ctx, `
 		SELECT term, bitmap, (SELECT max(number) FROM search_documents)
 		FROM search_postings
 		WHERE term = ANY ($1)`, terms)
-	blocksByTerm := map[string][]*roaring.Bitmap{}
+	postings := termPostings{}
 	var term string
 	var encoded []byte
 	var documentCount int
 	_, err := pgx.ForEachRow(rows, []any{&term, &encoded, &documentCount}, func() error {
 		block := roaring.New()
-		blocksByTerm[term] = append(blocksByTerm[term], block)
+		postings[term] = append(postings[term], block)
 		// The bitmap keeps encoded, which pgx allocates anew for each row.
 		_, err := block.FromBuffer(encoded)
 		return err
 	})
 	if err != nil {
-		return fmt.Errorf("load postings: %w", err)
+		return nil, 0, fmt.Errorf("load postings: %w", err)
 	}
-	for _, clause := range clauses {
-		clause.postings = combinePostings(clause.readings, blocksByTerm)
-		clause.weight = computeInverseFrequency(float64(clause.postings.GetCardinality()), float64(documentCount))
-		if clause.isStopWord {
-			clause.weight *= stopWordFactor
-		}
-	}
-	return nil
+	return postings, documentCount, nil
 }
 
-// combinePostings returns the postings that have all the terms of at least one reading.
-func combinePostings(readings []reading, blocksByTerm map[string][]*roaring.Bitmap) *roaring.Bitmap {
+// combine returns the postings that have all the terms of at least one reading.
+func (p termPostings) combine(readings []reading) *roaring.Bitmap {
 	combined := roaring.New()
 	for _, reading := range readings {
-		postings := roaring.FastOr(blocksByTerm[reading.terms[0]]...)
+		postings := roaring.FastOr(p[reading.terms[0]]...)
 		for _, term := range reading.terms[1:] {
-			postings.And(roaring.FastOr(blocksByTerm[term]...))
+			postings.And(roaring.FastOr(p[term]...))
 		}
 		if combined.IsEmpty() {
 			combined = postings
@@ -62,9 +82,4 @@ func combinePostings(readings []reading, blocksByTerm map[string][]*roaring.Bitm
 		combined.Or(postings)
 	}
 	return combined
-}
-
-// computeInverseFrequency is BM25's inverse document frequency.
-func computeInverseFrequency(matchCount, documentCount float64) float64 {
-	return math.Log(1 + (documentCount-matchCount+0.5)/(matchCount+0.5))
 }

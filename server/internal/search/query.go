@@ -5,7 +5,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/RoaringBitmap/roaring/v2"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pricehop/internal/search/analysis"
@@ -38,9 +37,11 @@ type clause struct {
 	isStopWord  bool
 	isQualifier bool
 	readings    []reading
-	// loadPostings sets postings and weight.
-	postings *roaring.Bitmap
-	weight   float64
+	// documentCount is the sum over the readings as typed, before any correction.
+	documentCount int
+	headShare     float64
+	// loadCriteria sets weight.
+	weight float64
 }
 
 // listClauses returns a clause for each word of query. A word that is not indexed has no readings.
@@ -49,7 +50,7 @@ func listClauses(ctx context.Context, pool *pgxpool.Pool, query analysis.Text) (
 	var terms []string
 	for index := range min(query.Len(), maxQueryWords) {
 		readings := listReadings(query, index)
-		terms = append(terms, listTerms(readings)...)
+		terms = append(terms, listTermsAndHeads(readings)...)
 		clauses = append(clauses, &clause{
 			word:        query.Word(index),
 			isStopWord:  query.IsStopWord(index),
@@ -63,6 +64,10 @@ func listClauses(ctx context.Context, pool *pgxpool.Pool, query analysis.Text) (
 	}
 	for _, clause := range clauses {
 		clause.readings = keepIndexed(clause.readings, counts)
+		clause.headShare = computeHeadShare(clause.readings, counts)
+		for _, reading := range clause.readings {
+			clause.documentCount += counts.countRarest(reading.terms)
+		}
 	}
 	return clauses, nil
 }
@@ -92,6 +97,14 @@ func listTerms(readings []reading) []string {
 	var terms []string
 	for _, reading := range readings {
 		terms = append(terms, reading.terms...)
+	}
+	return terms
+}
+
+func listTermsAndHeads(readings []reading) []string {
+	terms := listTerms(readings)
+	for _, reading := range readings {
+		terms = append(terms, headPrefix+reading.joined)
 	}
 	return terms
 }

@@ -10,15 +10,6 @@ import (
 	"pricehop/internal/search/analysis"
 )
 
-// match is the span of a title or brand that contains a query word.
-type match struct {
-	text       analysis.Text
-	start, end int
-	inTitle    bool
-	// factor is 0 when the word is absent.
-	factor float64
-}
-
 // result is a document with the score and matches of its best title.
 type result struct {
 	document
@@ -44,29 +35,19 @@ func rankCandidates(ctx context.Context, pool *pgxpool.Pool, clauses []*clause, 
 }
 
 func scoreDocument(clauses []*clause, document document) result {
+	brands := document.parseBrands()
 	brandMatches := make([]match, len(clauses))
-	for _, brand := range document.brands {
-		findMatches(clauses, analysis.Parse(brand), false, brandMatches)
+	for _, brand := range brands {
+		findMatches(clauses, brand, false, brandMatches)
 	}
 	best := result{document: document, matches: brandMatches}
-	for _, source := range document.titles {
-		title, matches := analysis.Parse(source), slices.Clone(brandMatches)
-		findMatches(clauses, title, true, matches)
-		if score := scoreTitle(clauses, title, matches); score > best.score {
+	for index, text := range document.titles {
+		title := newParsedTitle(analysis.Parse(text), document.languages[index], brands)
+		matches := slices.Clone(brandMatches)
+		findMatches(clauses, title.Text, true, matches)
+		if score := scoreTitle(clauses, matches, title); score > best.score {
 			best.score, best.matches = score, matches
 		}
 	}
 	return best
-}
-
-// findMatches sets the element of matches for each clause that text contains.
-func findMatches(clauses []*clause, text analysis.Text, isTitle bool, matches []match) {
-	for index, clause := range clauses {
-		for _, reading := range clause.readings {
-			if start, end, found := text.FindTerm(reading.joined); found {
-				matches[index] = match{text: text, start: start, end: end, inTitle: isTitle, factor: reading.factor}
-				break
-			}
-		}
-	}
 }

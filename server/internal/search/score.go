@@ -2,10 +2,65 @@ package search
 
 import "pricehop/internal/search/analysis"
 
-func scoreTitle(clauses []*clause, title analysis.Text, matches []match) float64 {
-	score := 0.0
+const (
+	// descriptionFactor applies to a word outside the product's name, as "iPhone" is in "Case for iPhone".
+	descriptionFactor = 0.7
+	// adjacencyBonus applies when two query words follow each other in the title too.
+	adjacencyBonus = 0.15
+	// headBonus applies when a query word is the title's product type.
+	headBonus = 0.15
+	// lengthPenalty applies for each word of the title.
+	lengthPenalty = 0.01
+)
+
+// scoreTitle returns the relevance of title. matches has one element for each clause.
+func scoreTitle(clauses []*clause, matches []match, title parsedTitle) float64 {
+	score, titleFactor := 0.0, 1.0
+	nameEnd := title.FindNameEnd()
+	isQualified := false
 	for index, match := range matches {
-		score += clauses[index].weight * match.factor
+		clause := clauses[index]
+		isQualified = isQualified || clause.isQualifier
+		if match.factor == 0 {
+			continue
+		}
+		weight := clause.weight * match.factor
+		if match.inTitle && match.start > nameEnd && !isQualified && title.IsQualifier(nameEnd) {
+			weight *= descriptionFactor
+		}
+		if index > 0 && match.follows(matches[index-1]) {
+			weight += adjacencyBonus * min(clause.weight, clauses[index-1].weight)
+		}
+		if match.inTitle && title.hasHead && match.start <= title.head && title.head < match.end {
+			titleFactor = 1 + headBonus
+		}
+		score += weight
 	}
-	return score / (1 + 0.05*float64(title.Len()))
+	return score * titleFactor / (1 + lengthPenalty*float64(title.Len()))
+}
+
+// match is the span of a title or brand that contains a query word.
+type match struct {
+	text       analysis.Text
+	start, end int
+	inTitle    bool
+	// factor is 0 when the word is absent.
+	factor float64
+}
+
+// follows reports whether m comes directly after previous, or is joined with it.
+func (m match) follows(previous match) bool {
+	return previous.factor > 0 && previous.inTitle == m.inTitle && (previous.end == m.start || previous.start == m.start)
+}
+
+// findMatches sets the element of matches for each clause that text contains.
+func findMatches(clauses []*clause, text analysis.Text, isTitle bool, matches []match) {
+	for index, clause := range clauses {
+		for _, reading := range clause.readings {
+			if start, end, found := text.FindTerm(reading.joined); found {
+				matches[index] = match{text: text, start: start, end: end, inTitle: isTitle, factor: reading.factor}
+				break
+			}
+		}
+	}
 }

@@ -1,6 +1,9 @@
 package analysis
 
-import "unicode/utf8"
+import (
+	"regexp"
+	"unicode/utf8"
+)
 
 const (
 	// maxCodeLetters is the longest word without a digit that counts as part of a model number.
@@ -40,4 +43,11 @@ func (t Text) listCodes(start int) []string {
 func (t Text) isCodePart(index int) bool {
 	word := t.Word(index)
 	return HasDigit(word) || utf8.RuneCountInString(word) <= maxCodeLetters
+}
+
+var modelNumberPattern = regexp.MustCompile(`^\pL+\d|\d\pL{2,}\d|\d[^x\d]\d`)
+
+// IsModelNumber reports whether word looks like "zx110" or "1000xm5", and not like "a4", "128gb" or "40x60".
+func IsModelNumber(word string) bool {
+	return len(word) > maxCodeLetters && modelNumberPattern.MatchString(word)
 }
