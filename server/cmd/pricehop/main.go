@@ -32,7 +32,10 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(
 		newMigrateCommand(),
+		newImportFeedCommand(),
+		newImportRatesCommand(),
 		newCurateDealsCommand(),
+		newGetImportStatusCommand(),
 		newServeCommand(),
 	)
 	return root

@@ -94,7 +94,7 @@ func (a *application) runJobs(ctx context.Context, metrics prometheus.Registerer
 		return err
 	}
 	defer pool.Close()
-	return jobs.NewScheduler(pool, jobs.ListJobs(pool, a.config), a.logger, metrics).Run(ctx)
+	return jobs.NewScheduler(pool, jobs.ListJobs(pool, a.config, a.logger), a.logger, metrics).Run(ctx)
 }
 
 func newMetricsHandler(metrics prometheus.Gatherer) http.Handler {

@@ -13,12 +13,11 @@ import (
 
 // Several products can share a link, such as the sizes of one shoe.
 const findByLinkQuery = `
-SELECT coalesce(a.product_id, o.product_id) AS current_id
-FROM current_offers o
-LEFT JOIN product_aliases a ON a.alias_id = o.product_id
-WHERE o.link_key = ANY ($1)
-GROUP BY current_id
-ORDER BY bool_or(o.available) DESC, current_id
+SELECT product_id
+FROM current_offers
+WHERE link_key = ANY ($1)
+GROUP BY product_id
+ORDER BY bool_or(available) DESC, product_id
 OFFSET $2 LIMIT $3`
 
 // FindProductsByLink returns the ids of the products that one of stores offers at link,

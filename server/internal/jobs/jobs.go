@@ -10,6 +10,7 @@ import (
 	"pricehop/internal/config"
 	"pricehop/internal/deals"
 	"pricehop/internal/history"
+	"pricehop/internal/importer"
 	"pricehop/internal/rates"
 	"pricehop/internal/search"
 )
@@ -18,7 +19,7 @@ var errNoAvailableOffers = errors.New("curate deals: no store has an available o
 
 // ListJobs returns the jobs for cfg, each after those whose results it reads.
 // Each feed is its own job, so it fails and is retried on its own.
-func ListJobs(pool *pgxpool.Pool, cfg config.Config) []Job {
+func ListJobs(pool *pgxpool.Pool, cfg config.Config, logger *slog.Logger) []Job {
 	var jobs []Job
 	if cfg.Rates.Source != "" {
 		jobs = append(jobs, Job{
@@ -29,6 +30,15 @@ func ListJobs(pool *pgxpool.Pool, cfg config.Config) []Job {
 				return err
 			},
 		})
+	}
+	for _, store := range cfg.Stores {
+		if store.Feed.Source != "" {
+			jobs = append(jobs, Job{
+				Name:     "import-feed:" + store.ID,
+				Schedule: cfg.Schedules.ImportFeeds,
+				Run:      func(ctx context.Context) error { return importFeed(ctx, pool, store, logger) },
+			})
+		}
 	}
 	return append(jobs,
 		Job{
@@ -50,6 +60,17 @@ func ListJobs(pool *pgxpool.Pool, cfg config.Config) []Job {
 			},
 		},
 	)
+}
+
+func importFeed(ctx context.Context, pool *pgxpool.Pool, store config.Store, logger *slog.Logger) error {
+	report, err := importer.ImportFeed(ctx, pool, store, importer.Options{})
+	if err != nil {
+		return err
+	}
+	logger.InfoContext(ctx, "feed imported", "store", store.ID,
+		"row_count", report.RowCount, "skipped_count", report.Skipped.CountRows(), "offer_count", report.OfferCount,
+		"added_count", report.AddedCount, "updated_count", report.UpdatedCount, "removed_count", report.RemovedCount)
+	return nil
 }
 
 // curateDeals fails on an empty catalogue, so that it is retried after the first import and not on the next day.
