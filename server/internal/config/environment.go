@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -35,6 +36,8 @@ func LoadEnvironment() (Environment, error) {
 	if err != nil {
 		return Environment{}, fmt.Errorf("read the environment: %w", err)
 	}
+	trimItems(environment.HTTP.CORSAllowedOrigins)
+	trimItems(environment.HTTP.TrustedProxies)
 	if environment.HTTP.RateLimitPerSecond < 0 {
 		return Environment{}, errors.New("RATE_LIMIT_PER_SECOND must not be negative")
 	}
@@ -42,4 +45,10 @@ func LoadEnvironment() (Environment, error) {
 		return Environment{}, errors.New("RATE_LIMIT_BURST must be at least 1")
 	}
 	return environment, nil
+}
+
+func trimItems(items []string) {
+	for index, item := range items {
+		items[index] = strings.TrimSpace(item)
+	}
 }

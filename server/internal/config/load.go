@@ -13,7 +13,10 @@ import (
 
 const defaultAffiliateParameter = "tag"
 
-var variablePattern = regexp.MustCompile(`\$\{(\w+)\}`)
+var (
+	variablePattern = regexp.MustCompile(`\$\{(\w+)\}`)
+	urlPattern      = regexp.MustCompile(`//[^\s"]*`)
+)
 
 // Load reads the YAML file at path. See Parse.
 func Load(path string) (Config, error) {
@@ -42,8 +45,9 @@ func Parse(content []byte) (Config, error) {
 		},
 	}
 	if err := yaml.UnmarshalWithOptions(content, &cfg, yaml.Strict()); err != nil {
-		// The default format quotes the surrounding lines, which can hold a feed key.
-		return Config{}, errors.New(yaml.FormatError(err, false, false))
+		// The default format quotes the surrounding lines, and a misplaced URL is quoted
+		// as an unknown field. Either can hold a feed key.
+		return Config{}, errors.New(urlPattern.ReplaceAllString(yaml.FormatError(err, false, false), "//..."))
 	}
 	for index := range cfg.Stores {
 		store := &cfg.Stores[index]
