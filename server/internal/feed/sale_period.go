@@ -52,7 +52,7 @@ func parseBound(text string, dateOnlyOffset time.Duration) (time.Time, error) {
 	text = strings.Replace(text, " ", "T", 1)
 	for _, layout := range timestampLayouts {
 		if timestamp, err := time.Parse(layout, text); err == nil {
-			return timestamp.UTC(), nil
+			return timestamp.UTC().Truncate(time.Second), nil
 		}
 	}
 	return time.Time{}, errInvalidSalePeriod
