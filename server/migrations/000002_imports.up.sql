@@ -1,6 +1,9 @@
 -- Hash of the columns that an import writes. An import skips the offers whose hash is unchanged.
 ALTER TABLE offers ADD COLUMN row_hash bigint NOT NULL DEFAULT 0;
 
+-- Free space in each page lets a price change skip the indexes (a heap-only update).
+ALTER TABLE offers SET (fillfactor = 85);
+
 CREATE INDEX offers_store_id ON offers (store_id);
 
 CREATE TABLE import_status (

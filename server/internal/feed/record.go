@@ -34,11 +34,24 @@ func (r *record) addValue(source binding, text string) {
 
 // cleanText removes control and zero-width characters, and collapses white space.
 func cleanText(text string) string {
-	text = strings.TrimSpace(strings.Map(cleanCharacter, text))
+	if !isPrintableASCII(text) {
+		text = strings.Map(cleanCharacter, text)
+	}
+	text = strings.TrimSpace(text)
 	if strings.Contains(text, "  ") {
 		return strings.Join(strings.Fields(text), " ")
 	}
 	return text
+}
+
+// isPrintableASCII spares most values the slower decoding of runes.
+func isPrintableASCII(text string) bool {
+	for index := range len(text) {
+		if text[index] < ' ' || text[index] > '~' {
+			return false
+		}
+	}
+	return true
 }
 
 func cleanCharacter(character rune) rune {

@@ -39,17 +39,22 @@ func (t *transaction) removeDuplicates(ctx context.Context) error {
 	return nil
 }
 
-// compareOffers fills offer_changes with the products whose offer is added, updated or removed.
+// compareOffers fills offer_changes with the products whose offer is added, updated
+// or removed. Its order makes the later statements read the indexes sequentially.
 func (t *transaction) compareOffers(ctx context.Context) error {
 	const statement = `
 		CREATE TEMPORARY TABLE offer_changes ON COMMIT DROP AS
-		SELECT product_id, s.ctid AS staged_ctid,
-			o.row_hash IS NOT NULL AS was_listed, s.row_hash IS NOT NULL AS listed
-		FROM staged_offers s
-		FULL JOIN (SELECT product_id, row_hash FROM offers WHERE store_id = @store_id AND listed) o USING (product_id)
-		WHERE s.row_hash IS DISTINCT FROM o.row_hash
+		SELECT previous_hash IS NOT NULL AS was_listed, row_hash IS NOT NULL AS listed, *
+		FROM staged_offers
+		FULL JOIN (
+			SELECT product_id, row_hash AS previous_hash, greatest(sale_starts_at, sale_ends_at) AS previous_boundary_at
+			FROM offers
+			WHERE store_id = @store_id AND listed
+		) previous USING (product_id)
+		WHERE row_hash IS DISTINCT FROM previous_hash
 		ORDER BY product_id`
-	if err := t.execute(ctx, statement, `ANALYZE offer_changes`); err != nil {
+	const analyze = `ANALYZE offer_changes (product_id, was_listed, listed, previous_boundary_at)`
+	if err := t.execute(ctx, statement, analyze); err != nil {
 		return err
 	}
 	const query = `

@@ -6,7 +6,8 @@ import "context"
 const deletePlannedChanges = `
 	DELETE FROM price_changes p
 	USING offer_changes c
-	WHERE p.product_id = c.product_id AND p.store_id = @store_id AND p.changed_at >= @applied_at AND c.was_listed`
+	WHERE p.product_id = c.product_id AND p.store_id = @store_id
+		AND p.changed_at >= @applied_at AND c.previous_boundary_at >= @applied_at`
 
 // insertPriceChanges evaluates each changed offer now and at its sale
 // boundaries ahead, and keeps the instants at which the price differs from the one before.
@@ -14,11 +15,10 @@ const insertPriceChanges = `
 	WITH points AS (
 		SELECT c.product_id, instant.changed_at, latest.price AS latest_price, latest.currency AS latest_currency,
 			coalesce(CASE WHEN c.listed THEN @currency END, latest.currency) AS currency,
-			CASE WHEN s.in_stock THEN
-				get_effective_price(s.regular_price, s.sale_price, s.sale_starts_at, s.sale_ends_at, instant.changed_at)
+			CASE WHEN c.in_stock THEN
+				get_effective_price(c.regular_price, c.sale_price, c.sale_starts_at, c.sale_ends_at, instant.changed_at)
 			END AS price
 		FROM offer_changes c
-		LEFT JOIN staged_offers s ON s.ctid = c.staged_ctid
 		LEFT JOIN LATERAL (
 			SELECT price, currency FROM price_changes
 			WHERE product_id = c.product_id AND store_id = @store_id
@@ -27,8 +27,8 @@ const insertPriceChanges = `
 		) latest ON true
 		JOIN LATERAL (
 			SELECT @applied_at::timestamptz AS changed_at
-			UNION ALL SELECT s.sale_starts_at WHERE s.sale_starts_at > @applied_at
-			UNION ALL SELECT s.sale_ends_at WHERE s.sale_ends_at > @applied_at
+			UNION ALL SELECT c.sale_starts_at WHERE c.sale_starts_at > @applied_at
+			UNION ALL SELECT c.sale_ends_at WHERE c.sale_ends_at > @applied_at
 		) instant ON true
 	), compared AS (
 		SELECT *, lag(price, 1, CASE WHEN latest_currency = currency THEN latest_price END)

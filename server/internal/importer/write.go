@@ -12,12 +12,9 @@ const minAddedToAnalyze = 10_000
 // findSearchChanges runs before the offers are written, while their previous text exists.
 const findSearchChanges = `
 	CREATE TEMPORARY TABLE search_changes ON COMMIT DROP AS
-	SELECT product_id FROM offer_changes WHERE listed <> was_listed
-	UNION ALL
-	SELECT c.product_id
+	SELECT product_id
 	FROM offer_changes c
-	JOIN staged_offers s ON s.ctid = c.staged_ctid
-	WHERE c.was_listed AND (s.title, s.brand) <> (
+	WHERE c.listed <> c.was_listed OR (c.title, c.brand) <> (
 		SELECT title, brand FROM offers WHERE product_id = c.product_id AND store_id = @store_id
 	)`
 
@@ -28,8 +25,8 @@ const upsertOffers = `
 	)
 	SELECT product_id, @store_id::text, title, brand, image_url, category_id, url, link_key, @currency::text,
 		regular_price, sale_price, sale_starts_at, sale_ends_at, in_stock, true, shipping::jsonb, row_hash
-	FROM staged_offers
-	WHERE ctid IN (SELECT staged_ctid FROM offer_changes)
+	FROM offer_changes
+	WHERE listed
 	ON CONFLICT (product_id, store_id) DO UPDATE SET
 		title = excluded.title, brand = excluded.brand, image_url = excluded.image_url,
 		category_id = excluded.category_id, url = excluded.url, link_key = excluded.link_key,
