@@ -5,9 +5,8 @@ import (
 	"strings"
 )
 
-// The keys are results of normalizeName. Awin uses booleans.
-var inStockByAvailability = map[string]bool{
-	"":                    true,
+// flagsByText holds Google's availabilities and Awin's booleans, as normalizeName returns them.
+var flagsByText = map[string]bool{
 	"instock":             true,
 	"available":           true,
 	"limitedavailability": true,
@@ -31,14 +30,22 @@ var inStockByAvailability = map[string]bool{
 var newConditions = []string{"", "new", "brandnew", "neu", "neuf", "nuovo", "nuevo", "nieuw", "nowy", "ny"}
 
 func convertAvailability(source *record) (bool, Reason) {
-	availability := source.values[fieldAvailability]
-	inStock, isKnown := inStockByAvailability[normalizeName(availability)]
-	// normalizeName drops the sign of a stock level such as "-1".
-	if !isKnown || strings.HasPrefix(availability, "-") {
+	inStock, isStockKnown := parseFlag(source.values[fieldAvailability], true)
+	isForSale, isSaleKnown := parseFlag(source.values[fieldIsForSale], true)
+	isPreorder, isPreorderKnown := parseFlag(source.values[fieldIsPreorder], false)
+	if !isStockKnown || !isSaleKnown || !isPreorderKnown {
 		return false, ReasonUnknownAvailability
 	}
-	isWithdrawn := source.values[fieldIsForSale] == "0" || source.values[fieldIsPreorder] == "1"
-	return inStock && !isWithdrawn, ""
+	return inStock && isForSale && !isPreorder, ""
+}
+
+func parseFlag(text string, defaultValue bool) (value, isKnown bool) {
+	if text == "" {
+		return defaultValue, true
+	}
+	// Spreadsheets export 1 as 1.0, and normalizeName drops the sign of a stock level such as -1.
+	value, isKnown = flagsByText[normalizeName(strings.TrimSuffix(text, ".0"))]
+	return value, isKnown && !strings.HasPrefix(text, "-")
 }
 
 func checkCondition(source *record) Reason {

@@ -88,6 +88,19 @@ func TestOnlyInStockIsAvailable(t *testing.T) {
 	}
 }
 
+func TestAwinFlagsDecideAvailability(t *testing.T) {
+	for _, test := range []struct {
+		overrides cells
+		expected  bool
+	}{
+		{cells{"in_stock": "1.0", "is_for_sale": "1", "pre_order": "0"}, true},
+		{cells{"in_stock": "1", "is_for_sale": "FALSE"}, false},
+		{cells{"in_stock": "1", "pre_order": "1"}, false},
+	} {
+		assert.Equal(t, test.expected, readSingleOffer(t, buildRow(test.overrides)).InStock, test.overrides)
+	}
+}
+
 func TestSalePriceThatIsNoReductionIsIgnored(t *testing.T) {
 	for _, value := range []string{"0.00 EUR", "19.99 EUR", "25 EUR"} {
 		assert.Zero(t, readSingleOffer(t, buildRow(cells{"sale_price": value})).Sale, value)

@@ -25,6 +25,9 @@ func newTextReader(input io.Reader, bindings bindingsByName, columnMapping map[s
 	if err := reader.header.validate(columnMapping); err != nil {
 		return nil, err
 	}
+	if reader.hasTrailingDelimiters() {
+		reader.header.names = append(reader.header.names, "")
+	}
 	return reader, nil
 }
 
@@ -57,6 +60,23 @@ func (r *textReader) readHeader(bindings bindingsByName) error {
 	}
 	r.header = slices.MaxFunc(candidates, compareHeaders)
 	return nil
+}
+
+// hasTrailingDelimiters reports whether the first rows all end with a delimiter
+// that the header lacks. With commas, an unquoted "19,99" would look the same.
+func (r *textReader) hasTrailingDelimiters() bool {
+	const sampleSize = 20
+	format, columnCount := r.header.dialect, len(r.header.names)
+	text := r.window.text
+	for range sampleSize {
+		next := format.splitRow(text, nil)
+		isTrailing := len(next.fields) == columnCount+1 && !hasText(next.fields[columnCount])
+		if !isTrailing && slices.ContainsFunc(next.fields, hasText) {
+			return false
+		}
+		text = strings.TrimPrefix(text[next.length:], format.terminator)
+	}
+	return format.delimiter != ","
 }
 
 func (r *textReader) readRecord(target *record) error {

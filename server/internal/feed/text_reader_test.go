@@ -40,6 +40,7 @@ func TestTextFeedIsReadHoweverItWasSaved(t *testing.T) {
 		"blank rows":             csvHeader + "\n,,,\n" + kettleRow + " \n\x1a",
 		"control characters":     csvHeader + "1,Ket\x00tle\x0b,https://shop.example/1,19.99\n",
 		"spaces around quotes":   csvHeader + "1, \"Kettle\" , https://shop.example/1, \"19,99\"\r\n",
+		"trailing delimiter":     strings.ReplaceAll(strings.TrimSpace(plain)+",\n", ",", ";"),
 		"no trailing empty cell": "id,title,link,price,brand\n" + kettleRow,
 	} {
 		t.Run(name, func(t *testing.T) {

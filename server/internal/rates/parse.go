@@ -39,7 +39,8 @@ func parseNewestDay(input io.Reader, now time.Time) (dailyRates, error) {
 	}
 	decoder := xml.NewDecoder(transform.NewReader(input, unicode.BOMOverride(transform.Nop)))
 	decoder.CharsetReader = charset.NewReaderLabel
-	if err := decoder.Decode(&envelope); err != nil {
+	// A source without any element yields io.EOF, and is reported below as having no rates.
+	if err := decoder.Decode(&envelope); err != nil && !errors.Is(err, io.EOF) {
 		return dailyRates{}, fmt.Errorf("parse the European Central Bank's XML format: %w", err)
 	}
 
