@@ -1,0 +1,16 @@
+import { useEffect, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const FADE_DURATION_MS = 120;
+
+export function FadeInView({ style, ...viewProps }: ViewProps): ReactElement {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: FADE_DURATION_MS }));
+  }, [opacity]);
+
+  return <Animated.View {...viewProps} style={[style, fadeStyle]} />;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { radii, spacing } from '../theme/geometry';
+import { useColors } from '../theme/themes';
+import { AppText } from './AppText';
+
+interface FormFieldProps extends Pick<
+  TextInputProps,
+  'value' | 'onChangeText' | 'onSubmitEditing' | 'keyboardType' | 'maxLength'
+> {
+  label: string;
+  hint: string;
+  error: string | null;
+}
+
+/** The only field of a sheet, so it takes the focus at once. */
+export function FormField({ label, hint, error, ...inputProps }: FormFieldProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label" color="secondaryText" style={styles.text}>
+        {label}
+      </AppText>
+      <TextInput
+        {...inputProps}
+        autoFocus
+        autoCorrect={false}
+        submitBehavior="submit"
+        mode="outlined"
+        aria-label={label}
+        error={error !== null}
+        outlineStyle={styles.outline}
+        style={{ backgroundColor: colors.card }}
+      />
+      <AppText
+        role={error ? 'alert' : undefined}
+        aria-live="polite"
+        variant="note"
+        color={error ? 'error' : 'secondaryText'}
+        style={styles.text}
+      >
+        {error ?? hint}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  outline: { borderRadius: radii.control },
+  text: { paddingHorizontal: spacing.xs },
+});
