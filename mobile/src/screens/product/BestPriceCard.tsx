@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { DiscountBadge } from '../../components/DiscountBadge';
+import { Flag } from '../../components/Flag';
+import type { Comparison } from '../../domain/comparison';
+import type { PricedRow } from '../../domain/priceRows';
+import { useLocale } from '../../i18n/useLocale';
+import { spacing } from '../../theme/geometry';
+
+interface BestPriceCardProps {
+  comparison: Comparison;
+  leadRow: PricedRow;
+}
+
+export function BestPriceCard({ comparison, leadRow }: BestPriceCardProps): ReactElement {
+  const { t, formatMoney, getCountryName } = useLocale();
+  const { priceMode, pricedRows, best, home, saving, isExpired } = comparison;
+  const { countryCode } = leadRow.store;
+  const modeKey = priceMode === 'delivered' ? 'prices.delivered' : 'prices.beforeDelivery';
+
+  function getCaption(): string | null {
+    if (isExpired) return t('prices.lastKnown');
+    if (saving) {
+      const inCountry = getCountryName(saving.reference.store.countryCode, 'in');
+      return t('product.below', { amount: formatMoney(saving.amount), inCountry });
+    }
+    if (!best) return t(leadRow.value === null ? 'product.notCompared' : 'product.undecided');
+    if (pricedRows.length === 1) return priceMode === 'store' ? t('product.onlyStore') : null;
+    return best === home ? t('product.homeIsBest') : null;
+  }
+
+  return (
+    <Card accessible style={styles.card}>
+      <View style={styles.price}>
+        <View style={styles.storeLine}>
+          <Flag countryCode={countryCode} size={16} />
+          <AppText variant="note" color="secondaryText" style={styles.storeName}>
+            {t(modeKey, { country: getCountryName(countryCode) })}
+          </AppText>
+        </View>
+        <AppText variant="heroPrice" color="primary" maxFontSizeMultiplier={1.3}>
+          {formatMoney(leadRow.total)}
+        </AppText>
+      </View>
+      <View style={styles.saving}>
+        {saving && !isExpired && <DiscountBadge isLarge percent={saving.percent} />}
+        <AppText variant="caption" color="secondaryText" align="right">
+          {getCaption()}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  price: { maxWidth: '100%' },
+  storeLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  storeName: { flexShrink: 1 },
+  saving: { flexGrow: 1, flexBasis: 96, alignItems: 'flex-end', gap: spacing.xs },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import type { HistorySummary } from '../../../domain/priceHistory';
+import { useLocale } from '../../../i18n/useLocale';
+import { useMarket } from '../../../queries/MarketProvider';
+import { radii, spacing } from '../../../theme/geometry';
+import { useColors } from '../../../theme/themes';
+
+const STATISTICS = ['lowest', 'typical', 'highest'] as const;
+
+export function HistoryStatistics({ summary }: { summary: HistorySummary }): ReactElement {
+  const { t, formatMoney, formatCalendarDate } = useLocale();
+  const colors = useColors();
+  const { rates } = useMarket().pricing;
+  const ratesNote =
+    rates && summary.isConverted
+      ? ` ${t('history.ratesNote', { date: formatCalendarDate(rates.date) })}`
+      : '';
+  return (
+    <>
+      <View style={styles.tiles}>
+        {STATISTICS.map((name) => (
+          <View key={name} accessible style={[styles.tile, { backgroundColor: colors.inset }]}>
+            <AppText variant="caption" color="secondaryText">
+              {t(`history.${name}`)}
+            </AppText>
+            <AppText variant="rowPrice">
+              {formatMoney({ amount: summary[name], currency: summary.currency })}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <AppText variant="caption" color="secondaryText">
+        {t('history.storePrices') + ratesNote}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radii.chip },
+});

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { useLocale } from '../../i18n/useLocale';
+import type { ScannerProps } from '../../services/services';
+import { useServices } from '../../services/ServicesContext';
+import { GUTTER, spacing, TAB_CONTENT_PADDING } from '../../theme/geometry';
+import { useColors } from '../../theme/themes';
+import { CameraButton } from './CameraButton';
+import { Viewfinder } from './Viewfinder';
+
+interface ScannerViewProps extends Omit<ScannerProps, 'isTorchOn'> {
+  isCameraAllowed: boolean;
+  onTypeCode: () => void;
+}
+
+export function ScannerView({
+  isCameraAllowed,
+  onRead,
+  onError,
+  onTypeCode,
+}: ScannerViewProps): ReactElement {
+  const { t } = useLocale();
+  const { camera, haptics } = useServices();
+  const insets = useSafeAreaInsets();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const scrimStyle = { backgroundColor: useColors().cameraScrim };
+
+  function toggleTorch(): void {
+    haptics.signalSelection();
+    setIsTorchOn(!isTorchOn);
+  }
+
+  return (
+    <>
+      {isCameraAllowed && (
+        <camera.Scanner isTorchOn={isTorchOn} onRead={onRead} onError={onError} />
+      )}
+      <View style={[styles.above, scrimStyle, { paddingTop: insets.top }]}>
+        <AppText role="heading" variant="stateTitle" color="onCamera" align="center">
+          {t('scan.title')}
+        </AppText>
+        <AppText color="onCamera" align="center">
+          {t('scan.subtitle')}
+        </AppText>
+      </View>
+      <View style={styles.middle}>
+        <View style={[styles.side, scrimStyle]} />
+        <Viewfinder />
+        <View style={[styles.side, scrimStyle]} />
+      </View>
+      <View style={[styles.below, scrimStyle]}>
+        <View style={styles.buttons}>
+          <CameraButton
+            icon="flashlight"
+            label={t('scan.torch')}
+            isOn={isTorchOn}
+            onPress={toggleTorch}
+          />
+          <CameraButton icon="keyboard-outline" label={t('scan.typeCode')} onPress={onTypeCode} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  above: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: GUTTER,
+    paddingBottom: spacing.xl * 2,
+    pointerEvents: 'none',
+  },
+  middle: { flexDirection: 'row', zIndex: 1, pointerEvents: 'none' },
+  side: { flex: 1 },
+  below: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: GUTTER,
+    paddingBottom: TAB_CONTENT_PADDING + spacing.md,
+    pointerEvents: 'box-none',
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+});
