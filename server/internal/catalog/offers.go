@@ -12,6 +12,8 @@ import (
 	"pricehop/internal/storelink"
 )
 
+const typicalOfferCount = 10
+
 // offerRow is a row of selectOffers.
 type offerRow struct {
 	productID          int64
@@ -33,7 +35,7 @@ type offerRow struct {
 }
 
 func queryOffers(ctx context.Context, pool *pgxpool.Pool, query string, argument any) ([]offerRow, error) {
-	var offers []offerRow
+	offers := make([]offerRow, 0, typicalOfferCount)
 	var row offerRow
 	targets := []any{
 		&row.productID, &row.storeID, &row.language, &row.title, &row.imageURL, &row.categoryID, &row.listed,

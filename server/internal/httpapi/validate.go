@@ -23,7 +23,9 @@ func newRequestValidator() (gin.HandlerFunc, error) {
 	// With servers, the validator rejects every other host name.
 	spec.Servers = nil
 	return ginmiddleware.OapiRequestValidatorWithOptions(spec, &ginmiddleware.Options{
-		ErrorHandler: func(c *gin.Context, message string, _ int) { writeError(c, newInvalidRequestError(message)) },
+		ErrorHandler: func(c *gin.Context, message string, _ int) {
+			writeError(c, newInvalidRequestError(strings.TrimPrefix(message, "error in openapi3filter.RequestError: ")))
+		},
 	}), nil
 }
 
