@@ -1,0 +1,19 @@
+const platforms = ['ios', 'android'];
+
+module.exports = {
+  // The first test of a file also loads the app, which takes several seconds on a cold cache.
+  testTimeout: 60_000,
+  projects: platforms.map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      // Metro bundles the source, whose callbacks Babel turns into worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFiles: ['<rootDir>/test/setup/hermesIntl.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
+  })),
+};
