@@ -6,7 +6,7 @@ import { IconNote } from '../../components/IconNote';
 import { ProductImage } from '../../components/ProductImage';
 import type { Product } from '../../domain/catalog';
 import { useLocale } from '../../i18n/useLocale';
-import { radii, spacing } from '../../theme/geometry';
+import { radii } from '../../theme/geometry';
 
 export const HERO_IMAGE_SIZE = 104;
 const COLLAPSED_TITLE_LINES = 3;
