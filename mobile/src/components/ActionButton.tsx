@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { Button, Icon } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
@@ -33,7 +33,7 @@ export function ActionButton({
   return (
     <Button
       mode={mode}
-      icon={icon}
+      icon={icon && (({ color }) => <Icon source={icon} size={20} color={color} />)}
       buttonColor={isDestructive ? colors.error : undefined}
       textColor={isDestructive ? colors.onError : undefined}
       loading={isBusy}

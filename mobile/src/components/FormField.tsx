@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 
 interface FormFieldProps extends Pick<
   TextInputProps,
-  'value' | 'onChangeText' | 'onSubmitEditing' | 'keyboardType' | 'maxLength'
+  'value' | 'onChangeText' | 'onSubmitEditing' | 'keyboardType' | 'maxLength' | 'placeholder'
 > {
   label: string;
   hint: string;

@@ -24,7 +24,7 @@ export function Skeleton({ style, children }: SkeletonProps): ReactElement {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (
@@ -51,5 +51,5 @@ export function SkeletonBlock({
   radius = radii.image,
 }: SkeletonBlockProps): ReactElement {
   const colors = useColors();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.inset }} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
 }

@@ -175,7 +175,7 @@ export const en = {
     doesNotDeliver: 'Does not deliver {{toCountry}}',
     plusDelivery: '{{price}} + delivery',
     freeDelivery: '{{price}}, free delivery',
-    withUnknown: '{{price}}, unknown: {{costs}}',
+    withUnknown: '{{price}}, {{costs}} unknown',
     missingCosts: {
       delivery: 'delivery',
       duty: 'duty',

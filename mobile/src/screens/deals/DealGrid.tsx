@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RequestFailedView } from '../../components/RequestFailedView';
 import { useRefreshControl } from '../../components/useRefreshControl';
@@ -13,7 +13,7 @@ import { TAB_CONTENT_PADDING } from '../../theme/geometry';
 import { CategoryChips } from './CategoryChips';
 import { DealCard } from './DealCard';
 import { DealGridSkeleton } from './DealGridSkeleton';
-import { GRID_PADDING } from './gridGeometry';
+import { CELL_PADDING, GRID_PADDING } from './gridGeometry';
 import { NoDealsView } from './NoDealsView';
 
 interface DealGridProps {
@@ -46,8 +46,16 @@ export function DealGrid({ group, query }: DealGridProps): ReactElement {
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [group]);
 
   function renderEmptyState(): ReactElement {
-    if (!data) return isError ? <RequestFailedView /> : <DealGridSkeleton />;
-    return <NoDealsView isFiltered={categoryId !== null} onShowAll={() => setCategoryId(null)} />;
+    if (!data && !isError) return <DealGridSkeleton />;
+    return (
+      <View style={styles.state}>
+        {data ? (
+          <NoDealsView isFiltered={categoryId !== null} onShowAll={() => setCategoryId(null)} />
+        ) : (
+          <RequestFailedView />
+        )}
+      </View>
+    );
   }
 
   return (
@@ -68,4 +76,5 @@ export function DealGrid({ group, query }: DealGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GRID_PADDING, paddingBottom: TAB_CONTENT_PADDING },
+  state: { paddingTop: '12%', paddingHorizontal: CELL_PADDING },
 });

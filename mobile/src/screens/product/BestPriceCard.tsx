@@ -34,20 +34,18 @@ export function BestPriceCard({ comparison, leadRow }: BestPriceCardProps): Reac
 
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.price}>
-        <View style={styles.storeLine}>
-          <Flag countryCode={countryCode} size={16} />
-          <AppText variant="note" color="secondaryText" style={styles.storeName}>
-            {t(modeKey, { country: getCountryName(countryCode) })}
-          </AppText>
-        </View>
+      <View style={styles.storeLine}>
+        <Flag countryCode={countryCode} size={16} />
+        <AppText variant="note" color="secondaryText" style={styles.storeName}>
+          {t(modeKey, { country: getCountryName(countryCode) })}
+        </AppText>
+        {saving && !isExpired && <DiscountBadge isLarge percent={saving.percent} />}
+      </View>
+      <View style={styles.priceLine}>
         <AppText variant="heroPrice" color="primary" maxFontSizeMultiplier={1.3}>
           {formatMoney(leadRow.total)}
         </AppText>
-      </View>
-      <View style={styles.saving}>
-        {saving && !isExpired && <DiscountBadge isLarge percent={saving.percent} />}
-        <AppText variant="caption" color="secondaryText" align="right">
+        <AppText variant="caption" color="secondaryText" style={styles.caption}>
           {getCaption()}
         </AppText>
       </View>
@@ -56,16 +54,15 @@ export function BestPriceCard({ comparison, leadRow }: BestPriceCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  storeLine: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 27 },
+  storeName: { flex: 1 },
+  priceLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
-  price: { maxWidth: '100%' },
-  storeLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  storeName: { flexShrink: 1 },
-  saving: { flexGrow: 1, flexBasis: 96, alignItems: 'flex-end', gap: spacing.xs },
+  caption: { flexShrink: 1 },
 });

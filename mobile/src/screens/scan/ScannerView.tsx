@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { useLocale } from '../../i18n/useLocale';
@@ -24,7 +23,6 @@ export function ScannerView({
 }: ScannerViewProps): ReactElement {
   const { t } = useLocale();
   const { camera, haptics } = useServices();
-  const insets = useSafeAreaInsets();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const scrimStyle = { backgroundColor: useColors().cameraScrim };
 
@@ -38,20 +36,22 @@ export function ScannerView({
       {isCameraAllowed && (
         <camera.Scanner isTorchOn={isTorchOn} onRead={onRead} onError={onError} />
       )}
-      <View style={[styles.above, scrimStyle, { paddingTop: insets.top }]}>
-        <AppText role="heading" variant="stateTitle" color="onCamera" align="center">
-          {t('scan.title')}
-        </AppText>
-        <AppText color="onCamera" align="center">
-          {t('scan.subtitle')}
-        </AppText>
+      <View style={[styles.half, scrimStyle]}>
+        <View style={styles.instructions}>
+          <AppText role="heading" variant="stateTitle" color="onCamera" align="center">
+            {t('scan.title')}
+          </AppText>
+          <AppText color="onCamera" align="center">
+            {t('scan.subtitle')}
+          </AppText>
+        </View>
       </View>
       <View style={styles.middle}>
         <View style={[styles.side, scrimStyle]} />
         <Viewfinder />
         <View style={[styles.side, scrimStyle]} />
       </View>
-      <View style={[styles.below, scrimStyle]}>
+      <View style={[styles.half, scrimStyle]}>
         <View style={styles.buttons}>
           <CameraButton
             icon="flashlight"
@@ -67,21 +67,16 @@ export function ScannerView({
 }
 
 const styles = StyleSheet.create({
-  above: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    paddingHorizontal: GUTTER,
-    paddingBottom: spacing.xl * 2,
-    pointerEvents: 'none',
-  },
+  half: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  instructions: { marginHorizontal: GUTTER, marginBottom: spacing.xl * 2 },
   middle: { flexDirection: 'row', zIndex: 1, pointerEvents: 'none' },
   side: { flex: 1 },
-  below: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    paddingHorizontal: GUTTER,
-    paddingBottom: TAB_CONTENT_PADDING + spacing.md,
-    pointerEvents: 'box-none',
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.md,
+    marginHorizontal: GUTTER,
+    marginBottom: TAB_CONTENT_PADDING + spacing.md,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppIcon } from '../../components/AppIcon';
@@ -22,8 +22,9 @@ export function SearchField({ ref, text, onChangeText, onSubmit }: SearchFieldPr
   const { t } = useLocale();
   const colors = useColors();
   const openTab = useOpenTab();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.field, useSurfaceStyle()]}>
+    <View style={[styles.field, useSurfaceStyle(), isFocused && { borderColor: colors.primary }]}>
       <AppIcon name="magnify" color="secondaryText" />
       <TextInput
         ref={ref}
@@ -39,6 +40,8 @@ export function SearchField({ ref, text, onChangeText, onSubmit }: SearchFieldPr
         enterKeyHint="search"
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: colors.text }]}
       />
       {text === '' ? (

@@ -38,6 +38,7 @@ export function CardFeeSheet({ onClose }: SheetControl): ReactElement {
             : null
         }
         value={text}
+        placeholder="0"
         keyboardType="decimal-pad"
         maxLength={MAX_FEE_LENGTH}
         onChangeText={setText}

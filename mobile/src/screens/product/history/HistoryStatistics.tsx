@@ -9,6 +9,8 @@ import { radii, spacing } from '../../../theme/geometry';
 import { useColors } from '../../../theme/themes';
 
 const STATISTICS = ['lowest', 'typical', 'highest'] as const;
+/** Three longer prices fit side by side only in a smaller font. */
+const MAX_LARGE_PRICE_LENGTH = 9;
 
 export function HistoryStatistics({ summary }: { summary: HistorySummary }): ReactElement {
   const { t, formatMoney, formatCalendarDate } = useLocale();
@@ -18,6 +20,9 @@ export function HistoryStatistics({ summary }: { summary: HistorySummary }): Rea
     rates && summary.isConverted
       ? ` ${t('history.ratesNote', { date: formatCalendarDate(rates.date) })}`
       : '';
+  const formatStatistic = (name: (typeof STATISTICS)[number]): string =>
+    formatMoney({ amount: summary[name], currency: summary.currency });
+  const hasLongPrices = formatStatistic('highest').length > MAX_LARGE_PRICE_LENGTH;
   return (
     <>
       <View style={styles.tiles}>
@@ -26,8 +31,8 @@ export function HistoryStatistics({ summary }: { summary: HistorySummary }): Rea
             <AppText variant="caption" color="secondaryText">
               {t(`history.${name}`)}
             </AppText>
-            <AppText variant="rowPrice">
-              {formatMoney({ amount: summary[name], currency: summary.currency })}
+            <AppText variant={hasLongPrices ? 'captionStrong' : 'rowPrice'}>
+              {formatStatistic(name)}
             </AppText>
           </View>
         ))}
@@ -41,5 +46,11 @@ export function HistoryStatistics({ summary }: { summary: HistorySummary }): Rea
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radii.chip },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.chip,
+  },
 });

@@ -10,8 +10,8 @@ import { useColors } from '../../../theme/themes';
 import { FLAG_GAP, FLAG_SIZE, MIN_ROW_HEIGHT, ROW_PADDING } from './tableGeometry';
 import type { RowTexts } from './useRowTexts';
 
-/** Below this width per unit of font scale, the price moves under the store's name. */
-const MIN_TWO_COLUMN_WIDTH = 340;
+/** Fits the longest word of a country's name at the default font size. */
+const MIN_LABEL_WIDTH = 92;
 
 interface RowSummaryProps {
   countryCode: string;
@@ -19,18 +19,19 @@ interface RowSummaryProps {
   chevron?: IconName;
 }
 
+/** Two lines, each with a right-aligned amount that wraps below its label when both do not fit. */
 export function RowSummary({ countryCode, texts, chevron }: RowSummaryProps): ReactElement {
   const { t } = useLocale();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const labelStyle = [styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }];
 
   return (
     <View style={styles.row}>
       <Flag countryCode={countryCode} size={FLAG_SIZE} />
-      <View style={isStacked ? styles.stack : styles.columns}>
-        <View style={!isStacked && styles.storeColumn}>
-          <View style={styles.nameLine}>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <View style={[labelStyle, styles.name]}>
             <AppText variant="bodyStrong" style={styles.shrink}>
               {texts.name}
             </AppText>
@@ -42,17 +43,17 @@ export function RowSummary({ countryCode, texts, chevron }: RowSummaryProps): Re
               </View>
             )}
           </View>
-          <View style={styles.localPriceLine}>
+          <AppText variant="rowPrice" isTabular>
+            {texts.total}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <View style={labelStyle}>
             <AppText variant="caption" color="secondaryText" style={styles.shrink}>
               {texts.localPrice}
             </AppText>
             {chevron && <AppIcon name={chevron} size={15} color="secondaryText" />}
           </View>
-        </View>
-        <View style={isStacked ? styles.nameLine : styles.priceColumn}>
-          <AppText variant="rowPrice" isTabular>
-            {texts.total}
-          </AppText>
           {texts.difference !== null && (
             <AppText
               variant={texts.isBelowHome ? 'captionStrong' : 'caption'}
@@ -78,12 +79,15 @@ const styles = StyleSheet.create({
     paddingRight: FLAG_GAP,
     paddingVertical: spacing.sm,
   },
-  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  stack: { flex: 1, gap: spacing.xxs },
-  storeColumn: { flex: 1 },
-  priceColumn: { alignItems: 'flex-end' },
-  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  localPriceLine: { flexDirection: 'row', alignItems: 'center' },
+  lines: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1 },
+  name: { flexWrap: 'wrap', columnGap: 6 },
   shrink: { flexShrink: 1 },
   tag: { paddingHorizontal: 7, paddingVertical: spacing.xxs, borderRadius: radii.badge },
 });

@@ -24,7 +24,7 @@ export function useRowTexts(row: PricedRow, comparison: Comparison): RowTexts {
   function describeLocalPrice(): string {
     const price = formatMoney({ amount: offer.price, currency: offer.currency });
     if (missingCosts.length > 0) {
-      const costs = missingCosts.map((cost) => t(`delivery.missingCosts.${cost}`)).join(', ');
+      const costs = missingCosts.map((cost) => t(`delivery.missingCosts.${cost}`)).join(' + ');
       return t('delivery.withUnknown', { price, costs });
     }
     const delivery = parts.find(({ kind }) => kind === 'delivery');
