@@ -18,11 +18,13 @@ func listPartialClauses(ctx context.Context, pool *pgxpool.Pool, query analysis.
 		return nil, false, err
 	}
 	last := clauses[len(clauses)-1]
-	completions, err := listCompletions(ctx, pool, []string{last.word}, completionRowLimit)
-	if err != nil {
-		return nil, false, err
+	last.isPrefix = true
+	// A query of one word has already found no phrase.
+	if len(clauses) > 1 {
+		if err := addFrequentCompletions(ctx, pool, last); err != nil {
+			return nil, false, err
+		}
 	}
-	last.readings = append(last.readings, completions...)
 	if !slices.ContainsFunc(clauses, func(clause *clause) bool { return len(clause.readings) == 0 }) {
 		return clauses, false, nil
 	}
@@ -33,6 +35,21 @@ func listPartialClauses(ctx context.Context, pool *pgxpool.Pool, query analysis.
 		last.readings, err = listEditedCompletions(ctx, pool, last.word)
 	}
 	return clauses, true, err
+}
+
+func addFrequentCompletions(ctx context.Context, pool *pgxpool.Pool, last *clause) error {
+	phrases, err := findPhrases(ctx, pool, last.word)
+	if err != nil {
+		return err
+	}
+	for _, phrase := range phrases {
+		text := analysis.Parse(phrase)
+		start, end, found := text.FindCompletion(last.word)
+		if found && !slices.Contains(listTerms(last.readings), text.Join(start, end)) {
+			last.readings = append(last.readings, newReading(correctionFactor, text.Join(start, end)))
+		}
+	}
+	return nil
 }
 
 // getCorrectedKey returns the phrase key of the first reading of each clause.

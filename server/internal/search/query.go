@@ -36,7 +36,9 @@ type clause struct {
 	word        string
 	isStopWord  bool
 	isQualifier bool
-	readings    []reading
+	// isPrefix lets any title word that starts with word match too.
+	isPrefix bool
+	readings []reading
 	// documentCount is the sum over the readings as typed, before any correction.
 	documentCount int
 	headShare     float64

@@ -1,7 +1,5 @@
 package search
 
-import "pricehop/internal/search/analysis"
-
 const (
 	// descriptionFactor applies to a word outside the product's name, as "iPhone" is in "Case for iPhone".
 	descriptionFactor = 0.7
@@ -37,30 +35,4 @@ func scoreTitle(clauses []*clause, matches []match, title parsedTitle) float64 {
 		score += weight
 	}
 	return score * titleFactor / (1 + lengthPenalty*float64(title.Len()))
-}
-
-// match is the span of a title or brand that contains a query word.
-type match struct {
-	text       analysis.Text
-	start, end int
-	inTitle    bool
-	// factor is 0 when the word is absent.
-	factor float64
-}
-
-// follows reports whether m comes directly after previous, or is joined with it.
-func (m match) follows(previous match) bool {
-	return previous.factor > 0 && previous.inTitle == m.inTitle && (previous.end == m.start || previous.start == m.start)
-}
-
-// findMatches sets the element of matches for each clause that text contains.
-func findMatches(clauses []*clause, text analysis.Text, isTitle bool, matches []match) {
-	for index, clause := range clauses {
-		for _, reading := range clause.readings {
-			if start, end, found := text.FindTerm(reading.joined); found {
-				matches[index] = match{text: text, start: start, end: end, inTitle: isTitle, factor: reading.factor}
-				break
-			}
-		}
-	}
 }

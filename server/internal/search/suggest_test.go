@@ -69,6 +69,13 @@ func TestSuggestCompletesWordsThatAreApartInTheTitle(t *testing.T) {
 	assert.Equal(t, []string{"sony kopfhörer"}, suggestQueries(t, pool, "sony kopf"))
 }
 
+func TestSuggestCompletesToRareWordOfTheMatchingProduct(t *testing.T) {
+	frequentWords := "cab, cable, cage, cake, camera, can, cap, car"
+	pool := createTitles(t, frequentWords, frequentWords, "Sony Portable Cassette Player")
+
+	assert.Equal(t, []string{"sony cassette"}, suggestQueries(t, pool, "sony c"))
+}
+
 func TestSuggestDropsWordThatMatchesNothing(t *testing.T) {
 	pool := createTitles(t, "Electric Kettle")
 

@@ -81,26 +81,6 @@ func (t Text) Format(start, end int) string {
 	return norm.NFC.String(strings.ToLower(t.source[t.words[start].sourceStart:t.words[end-1].sourceEnd]))
 }
 
-// FindTerm returns the first span whose joined words equal term.
-func (t Text) FindTerm(term string) (start, end int, found bool) {
-	if !strings.Contains(t.folded, term) {
-		return 0, 0, false
-	}
-	for start, word := range t.words {
-		if !strings.HasPrefix(t.folded[word.foldedStart:], term) {
-			continue
-		}
-		end := start + 1
-		for len(t.Join(start, end)) < len(term) {
-			end++
-		}
-		if len(t.Join(start, end)) == len(term) {
-			return start, end, true
-		}
-	}
-	return 0, 0, false
-}
-
 // getSeparator returns the source between the word at index and the word before it.
 func (t Text) getSeparator(index int) string {
 	return t.source[t.words[index-1].sourceEnd:t.words[index].sourceStart]
