@@ -2,6 +2,9 @@ package feed
 
 import "strings"
 
+// maxColumnCount bounds the memory of a row that holds only delimiters. Later columns are ignored.
+const maxColumnCount = 2000
+
 // dialect splits delimited text into fields.
 //
 // encoding/csv cannot do this job: many feeds do not escape quotes, and it then
@@ -35,7 +38,9 @@ func (d dialect) splitRow(text string, fields []string) row {
 		if end > result.length {
 			result.length = end + findEnd(text[end:], d.terminator)
 		}
-		result.fields = append(result.fields, value)
+		if len(result.fields) < maxColumnCount {
+			result.fields = append(result.fields, value)
+		}
 		result.hasOpenQuote = result.hasOpenQuote || state == quoteOpen
 		start = end + len(d.delimiter)
 	}

@@ -41,10 +41,13 @@ func (t *transaction) removeDuplicates(ctx context.Context) error {
 
 // compareOffers fills offer_changes with the products whose offer is added, updated
 // or removed. Its order makes the later statements read the indexes sequentially.
+//
+// The statistics can estimate a new store at zero rows, which invites quadratic
+// nested loops. The column store_id and the index let every join use a key instead.
 func (t *transaction) compareOffers(ctx context.Context) error {
 	const statement = `
 		CREATE TEMPORARY TABLE offer_changes ON COMMIT DROP AS
-		SELECT previous_hash IS NOT NULL AS was_listed, row_hash IS NOT NULL AS listed, *
+		SELECT @store_id::text AS store_id, previous_hash IS NOT NULL AS was_listed, row_hash IS NOT NULL AS listed, *
 		FROM staged_offers
 		FULL JOIN (
 			SELECT product_id, row_hash AS previous_hash, greatest(sale_starts_at, sale_ends_at) AS previous_boundary_at
@@ -53,8 +56,8 @@ func (t *transaction) compareOffers(ctx context.Context) error {
 		) previous USING (product_id)
 		WHERE row_hash IS DISTINCT FROM previous_hash
 		ORDER BY product_id`
-	const analyze = `ANALYZE offer_changes (product_id, was_listed, listed, previous_boundary_at)`
-	if err := t.execute(ctx, statement, analyze); err != nil {
+	const analyze = `ANALYZE offer_changes (product_id, store_id, was_listed, listed, previous_boundary_at)`
+	if err := t.execute(ctx, statement, `CREATE UNIQUE INDEX ON offer_changes (product_id)`, analyze); err != nil {
 		return err
 	}
 	const query = `

@@ -6,14 +6,15 @@ import "context"
 const deletePlannedChanges = `
 	DELETE FROM price_changes p
 	USING offer_changes c
-	WHERE p.product_id = c.product_id AND p.store_id = @store_id
+	WHERE p.product_id = c.product_id AND p.store_id = c.store_id
 		AND p.changed_at >= @applied_at AND c.previous_boundary_at >= @applied_at`
 
 // insertPriceChanges evaluates each changed offer now and at its sale
 // boundaries ahead, and keeps the instants at which the price differs from the one before.
 const insertPriceChanges = `
 	WITH points AS (
-		SELECT c.product_id, instant.changed_at, latest.price AS latest_price, latest.currency AS latest_currency,
+		SELECT c.product_id, c.store_id, instant.changed_at,
+			latest.price AS latest_price, latest.currency AS latest_currency,
 			coalesce(CASE WHEN c.listed THEN @currency END, latest.currency) AS currency,
 			CASE WHEN c.in_stock THEN
 				get_effective_price(c.regular_price, c.sale_price, c.sale_starts_at, c.sale_ends_at, instant.changed_at)
@@ -21,7 +22,7 @@ const insertPriceChanges = `
 		FROM offer_changes c
 		LEFT JOIN LATERAL (
 			SELECT price, currency FROM price_changes
-			WHERE product_id = c.product_id AND store_id = @store_id
+			WHERE product_id = c.product_id AND store_id = c.store_id
 			ORDER BY changed_at DESC
 			LIMIT 1
 		) latest ON true
@@ -36,7 +37,7 @@ const insertPriceChanges = `
 		FROM points
 	)
 	INSERT INTO price_changes (product_id, store_id, changed_at, currency, price)
-	SELECT product_id, @store_id::text, changed_at, currency, price
+	SELECT product_id, store_id, changed_at, currency, price
 	FROM compared
 	WHERE price IS DISTINCT FROM previous_price OR (changed_at = @applied_at AND currency <> latest_currency)`
 

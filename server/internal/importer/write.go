@@ -15,7 +15,7 @@ const findSearchChanges = `
 	SELECT product_id
 	FROM offer_changes c
 	WHERE c.listed <> c.was_listed OR (c.title, c.brand) <> (
-		SELECT title, brand FROM offers WHERE product_id = c.product_id AND store_id = @store_id
+		SELECT title, brand FROM offers WHERE product_id = c.product_id AND store_id = c.store_id
 	)`
 
 const upsertOffers = `
@@ -23,7 +23,7 @@ const upsertOffers = `
 		product_id, store_id, title, brand, image_url, category_id, url, link_key, currency,
 		regular_price, sale_price, sale_starts_at, sale_ends_at, in_stock, listed, shipping, row_hash
 	)
-	SELECT product_id, @store_id::text, title, brand, image_url, category_id, url, link_key, @currency::text,
+	SELECT product_id, store_id, title, brand, image_url, category_id, url, link_key, @currency::text,
 		regular_price, sale_price, sale_starts_at, sale_ends_at, in_stock, true, shipping::jsonb, row_hash
 	FROM offer_changes
 	WHERE listed
@@ -37,7 +37,7 @@ const upsertOffers = `
 const unlistOffers = `
 	UPDATE offers o SET listed = false
 	FROM offer_changes c
-	WHERE o.product_id = c.product_id AND o.store_id = @store_id AND NOT c.listed`
+	WHERE o.product_id = c.product_id AND o.store_id = c.store_id AND NOT c.listed`
 
 func (t *transaction) writeOffers(ctx context.Context) error {
 	return t.execute(ctx, findSearchChanges, upsertOffers, unlistOffers)
