@@ -9,14 +9,25 @@ export async function reportFontScale(page: Page, fontScale: number): Promise<vo
   });
 }
 
-/** Enlarges the text on screen as a phone does. Icons and the tab bar keep their size. */
+interface Fiber {
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  return: Fiber | null;
+}
+
+/** Enlarges the text on screen as a phone does, up to each text's `maxFontSizeMultiplier`. */
 export async function scaleText(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate((scale) => {
-    const selector = ':is([dir=auto], input, select):not([data-scaled], [role=tab][aria-label] *)';
+  await page.evaluate((requestedScale) => {
+    const selector = ':is([dir=auto], [dir=auto] > span, input, select):not([data-scaled])';
     for (const element of document.querySelectorAll<HTMLElement>(selector)) {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       if (!fontFamily.includes('Inter')) continue;
 
+      // react-native-web drops the limit, so it is read from React's tree.
+      const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+      let scale = requestedScale;
+      for (let fiber: Fiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
+        scale = Math.min(scale, fiber.memoizedProps?.maxFontSizeMultiplier ?? scale);
+      }
       element.dataset.scaled = '';
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../i18n/useLocale';
 import { radii, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
+import { useWidthClass } from '../theme/windowSize';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
@@ -20,13 +21,16 @@ interface BannerProps {
 export function Banner({ icon, message, onRetry, onPress }: BannerProps): ReactElement {
   const { t } = useLocale();
   const colors = useColors();
+  const isNarrow = useWidthClass() === 'narrow';
   const banner = (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors.banner }]}>
       <AppIcon name={icon} size={18} color="onBanner" />
-      <AppText variant="note" color="onBanner" style={styles.message}>
-        {message}
-      </AppText>
-      {onRetry && <TextButton label={t('common.retry')} color="onBanner" onPress={onRetry} />}
+      <View style={isNarrow ? styles.stack : styles.line}>
+        <AppText variant="note" color="onBanner" style={styles.message}>
+          {message}
+        </AppText>
+        {onRetry && <TextButton label={t('common.retry')} color="onBanner" onPress={onRetry} />}
+      </View>
       {onPress && <AppIcon name="chevron-right" size={18} color="onBanner" />}
     </View>
   );
@@ -49,5 +53,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.chip,
   },
-  message: { flex: 1 },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  stack: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  message: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { useLocale } from '../i18n/useLocale';
 import { useMarket } from '../queries/MarketProvider';
 import { useUpdateSettings } from '../state/settings';
 import { radii, spacing } from '../theme/geometry';
+import { LIMITED_FONT_SCALE } from '../theme/typography';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { useSurfaceStyle } from './Card';
@@ -38,7 +39,9 @@ export function MarketPill(): ReactElement {
         style={[styles.pill, useSurfaceStyle()]}
       >
         <Flag countryCode={countryCode} size={22} />
-        <AppText variant="label">{currency}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {currency}
+        </AppText>
         <AppIcon name="chevron-down" size={18} />
       </SpringPressable>
       {isSheetOpen && (

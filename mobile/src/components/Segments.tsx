@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, radii, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
+import { LIMITED_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
 
@@ -38,7 +39,7 @@ export function Segments<Value extends string>({
               variant="label"
               color={isSelected ? 'onSegment' : 'secondaryText'}
               align="center"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {getLabel(value)}
             </AppText>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
+import { useIsShortWindow } from '../theme/windowSize';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 
@@ -15,11 +16,17 @@ interface StateViewProps extends PropsWithChildren {
 /** The layout of every empty and error state. Its children are the next steps, as buttons. */
 export function StateView({ icon, title, message, children }: StateViewProps): ReactElement {
   const colors = useColors();
+  const iconSize = useIsShortWindow() ? 30 : 48;
   return (
     <View style={styles.container}>
-      <View style={[styles.outerCircle, { backgroundColor: colors.inset }]}>
-        <View style={[styles.innerCircle, { backgroundColor: colors.primaryContainer }]}>
-          <AppIcon name={icon} size={48} color="primary" />
+      <View style={[styles.circle, { padding: iconSize / 4, backgroundColor: colors.inset }]}>
+        <View
+          style={[
+            styles.circle,
+            { padding: iconSize * 0.6, backgroundColor: colors.primaryContainer },
+          ]}
+        >
+          <AppIcon name={icon} size={iconSize} color="primary" />
         </View>
       </View>
       <View aria-live="polite" style={styles.texts}>
@@ -44,8 +51,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
   },
-  outerCircle: { alignSelf: 'center', padding: spacing.md, borderRadius: radii.round },
-  innerCircle: { padding: 28, borderRadius: radii.round },
+  circle: { alignSelf: 'center', borderRadius: radii.round },
   texts: { gap: spacing.xs },
   actions: { gap: spacing.md, marginTop: spacing.sm },
 });

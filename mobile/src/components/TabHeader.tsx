@@ -13,7 +13,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactE
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1}>
           {title}
         </AppText>
         {subtitle !== undefined && (

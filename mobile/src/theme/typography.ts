@@ -43,6 +43,8 @@ export const textStyles = {
   bodyMedium: createTextStyle('medium', 15, 21),
   bodyStrong: createTextStyle('semiBold', 15, 21),
   rowPrice: createTextStyle('bold', 15, 21),
+  compactStrong: createTextStyle('semiBold', 14, 20),
+  compactPrice: createTextStyle('bold', 14, 20),
   cardTitle: createTextStyle('medium', 14, 19),
   label: createTextStyle('semiBold', 13, 18),
   note: createTextStyle('regular', 13, 18),
@@ -52,3 +54,6 @@ export const textStyles = {
 };
 
 export type TextVariant = keyof typeof textStyles;
+
+/** The limit of the system's font scale for text that is already large or has a fixed slot. */
+export const LIMITED_FONT_SCALE = 1.15;

@@ -14,6 +14,7 @@ import type { RankedDeal } from '../../domain/dealRanking';
 import { useLocale } from '../../i18n/useLocale';
 import { useOpenProduct } from '../../navigation/useOpenProduct';
 import { radii, spacing } from '../../theme/geometry';
+import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { CARD_IMAGE_HEIGHT, CELL_PADDING } from './gridGeometry';
 
 interface DealCardProps {
@@ -52,7 +53,13 @@ export const DealCard = memo(function DealCard({ deal, receivedAt }: DealCardPro
         <View style={styles.prices}>
           {lead && (
             <>
-              <AppText variant="cardPrice" color="primary">
+              <AppText
+                variant="cardPrice"
+                color="primary"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              >
                 {lead.price}
               </AppText>
               <View style={styles.storeLine}>

@@ -10,6 +10,7 @@ import type { DealGroup, DealList } from '../../domain/catalog';
 import { rankDeals, type RankedDeal } from '../../domain/dealRanking';
 import { useMarket } from '../../queries/MarketProvider';
 import { TAB_CONTENT_PADDING } from '../../theme/geometry';
+import { useIsShortWindow } from '../../theme/windowSize';
 import { CategoryChips } from './CategoryChips';
 import { DealCard } from './DealCard';
 import { DealGridSkeleton } from './DealGridSkeleton';
@@ -24,6 +25,7 @@ interface DealGridProps {
 export function DealGrid({ group, query }: DealGridProps): ReactElement {
   const { pricing } = useMarket();
   const [categoryId, setCategoryId] = useState<string | null>(null);
+  const isShortWindow = useIsShortWindow();
   const listRef = useRef<FlashListRef<RankedDeal>>(null);
   const refreshControl = useRefreshControl(query.refetch);
   const { data, dataUpdatedAt, isError } = query;
@@ -48,7 +50,7 @@ export function DealGrid({ group, query }: DealGridProps): ReactElement {
   function renderEmptyState(): ReactElement {
     if (!data && !isError) return <DealGridSkeleton />;
     return (
-      <View style={styles.state}>
+      <View style={[styles.state, !isShortWindow && styles.loweredState]}>
         {data ? (
           <NoDealsView isFiltered={categoryId !== null} onShowAll={() => setCategoryId(null)} />
         ) : (
@@ -76,5 +78,6 @@ export function DealGrid({ group, query }: DealGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GRID_PADDING, paddingBottom: TAB_CONTENT_PADDING },
-  state: { paddingTop: '12%', paddingHorizontal: CELL_PADDING },
+  state: { paddingHorizontal: CELL_PADDING },
+  loweredState: { paddingTop: '16%' },
 });

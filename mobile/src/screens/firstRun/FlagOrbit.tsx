@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -7,6 +8,7 @@ import { Flag } from '../../components/Flag';
 import { radii } from '../../theme/geometry';
 import { useColors } from '../../theme/themes';
 
+const MIN_SIZE = 180;
 const MAX_SIZE = 290;
 const WINDOW_HEIGHT_SHARE = 0.35;
 const MAX_FLAG_COUNT = 12;
@@ -15,7 +17,8 @@ const FLAG_BORDER = 3;
 
 export function FlagOrbit({ countryCodes }: { countryCodes: string[] }): ReactElement {
   const colors = useColors();
-  const size = Math.min(MAX_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const { height, fontScale } = useWindowDimensions();
+  const size = clamp((height * WINDOW_HEIGHT_SHARE) / fontScale, MIN_SIZE, MAX_SIZE);
   const center = size / 2;
   const radius = center - FLAG_SIZE / 2 - FLAG_BORDER;
   const shownCodes = countryCodes.slice(0, MAX_FLAG_COUNT);

@@ -12,6 +12,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useMarket } from '../../queries/MarketProvider';
 import { useRetryFailedQueries } from '../../queries/useConnectivity';
 import { spacing } from '../../theme/geometry';
+import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { FlagOrbit } from './FlagOrbit';
 import { useSelectInitialMarket } from './useSelectInitialMarket';
 
@@ -28,7 +29,12 @@ export function WelcomeScreen(): ReactElement {
             <AppText variant="section" color="primary" align="center">
               Pricehop
             </AppText>
-            <AppText role="heading" variant="screenTitle" align="center">
+            <AppText
+              role="heading"
+              variant="screenTitle"
+              align="center"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {t('firstRun.headline')}
             </AppText>
             <AppText color="secondaryText" align="center">

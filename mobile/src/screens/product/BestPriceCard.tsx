@@ -9,6 +9,7 @@ import type { Comparison } from '../../domain/comparison';
 import type { PricedRow } from '../../domain/priceRows';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/geometry';
+import { LIMITED_FONT_SCALE } from '../../theme/typography';
 
 interface BestPriceCardProps {
   comparison: Comparison;
@@ -42,7 +43,7 @@ export function BestPriceCard({ comparison, leadRow }: BestPriceCardProps): Reac
         {saving && !isExpired && <DiscountBadge isLarge percent={saving.percent} />}
       </View>
       <View style={styles.priceLine}>
-        <AppText variant="heroPrice" color="primary" maxFontSizeMultiplier={1.3}>
+        <AppText variant="heroPrice" color="primary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {formatMoney(leadRow.total)}
         </AppText>
         <AppText variant="caption" color="secondaryText" style={styles.caption}>

@@ -9,7 +9,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { GUTTER, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/geometry';
 import { useColors } from '../../theme/themes';
-import { textStyles } from '../../theme/typography';
+import { LIMITED_FONT_SCALE, textStyles } from '../../theme/typography';
 
 interface SearchFieldProps {
   ref: Ref<TextInput>;
@@ -35,6 +35,7 @@ export function SearchField({ ref, text, onChangeText, onSubmit }: SearchFieldPr
         cursorColor={colors.primary}
         value={text}
         maxLength={MAX_SEARCH_INPUT_LENGTH}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import type { HistorySummary } from '../../../domain/priceHistory';
 import { useLocale } from '../../../i18n/useLocale';
 import { spacing } from '../../../theme/geometry';
+import { LIMITED_FONT_SCALE } from '../../../theme/typography';
 import { createChartScale, PLOT_HEIGHT } from './chartGeometry';
 import { HistoryLegend } from './HistoryLegend';
 import { HistoryPlot, MARKER_RADIUS } from './HistoryPlot';
@@ -71,7 +72,7 @@ export function HistoryChart({ summary }: { summary: HistorySummary }): ReactEle
 
 function AxisLabel({ text }: { text: string }): ReactElement {
   return (
-    <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
+    <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
       {text}
     </AppText>
   );

@@ -7,6 +7,7 @@ import { useLocale } from '../../../i18n/useLocale';
 import { useMarket } from '../../../queries/MarketProvider';
 import { radii, spacing } from '../../../theme/geometry';
 import { useColors } from '../../../theme/themes';
+import { useWidthClass } from '../../../theme/windowSize';
 
 const STATISTICS = ['lowest', 'typical', 'highest'] as const;
 /** Three longer prices fit side by side only in a smaller font. */
@@ -22,7 +23,8 @@ export function HistoryStatistics({ summary }: { summary: HistorySummary }): Rea
       : '';
   const formatStatistic = (name: (typeof STATISTICS)[number]): string =>
     formatMoney({ amount: summary[name], currency: summary.currency });
-  const hasLongPrices = formatStatistic('highest').length > MAX_LARGE_PRICE_LENGTH;
+  const isNarrow = useWidthClass() === 'narrow';
+  const hasLongPrices = isNarrow || formatStatistic('highest').length > MAX_LARGE_PRICE_LENGTH;
   return (
     <>
       <View style={styles.tiles}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon, type IconName } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
@@ -7,11 +7,9 @@ import { Flag } from '../../../components/Flag';
 import { useLocale } from '../../../i18n/useLocale';
 import { radii, spacing } from '../../../theme/geometry';
 import { useColors } from '../../../theme/themes';
+import { useWidthClass } from '../../../theme/windowSize';
 import { FLAG_GAP, FLAG_SIZE, MIN_ROW_HEIGHT, ROW_PADDING } from './tableGeometry';
 import type { RowTexts } from './useRowTexts';
-
-/** Fits the longest word of a country's name at the default font size. */
-const MIN_LABEL_WIDTH = 92;
 
 interface RowSummaryProps {
   countryCode: string;
@@ -19,52 +17,76 @@ interface RowSummaryProps {
   chevron?: IconName;
 }
 
-/** Two lines, each with a right-aligned amount that wraps below its label when both do not fit. */
+/** Two lines with right-aligned amounts; with large text, three left-aligned lines. */
 export function RowSummary({ countryCode, texts, chevron }: RowSummaryProps): ReactElement {
-  const { t } = useLocale();
-  const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const labelStyle = [styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }];
+  const widthClass = useWidthClass();
+  const isRegular = widthClass === 'regular';
+
+  const name = (
+    <View style={styles.wrappingLine}>
+      <AppText variant={isRegular ? 'bodyStrong' : 'compactStrong'} style={styles.text}>
+        {texts.name}
+      </AppText>
+      {texts.isBest && <BestPriceTag />}
+    </View>
+  );
+  const total = (
+    <AppText variant={isRegular ? 'rowPrice' : 'compactPrice'} isTabular>
+      {texts.total}
+    </AppText>
+  );
+  const localPrice = (
+    <AppText variant="caption" color="secondaryText" style={styles.text}>
+      {texts.localPrice}
+      {chevron && <AppIcon name={chevron} size={14} color="secondaryText" />}
+    </AppText>
+  );
+  const difference = texts.difference !== null && (
+    <AppText
+      variant={texts.isBelowHome ? 'captionStrong' : 'caption'}
+      color={texts.isBelowHome ? 'saving' : 'secondaryText'}
+      isTabular
+    >
+      {texts.difference}
+    </AppText>
+  );
 
   return (
     <View style={styles.row}>
       <Flag countryCode={countryCode} size={FLAG_SIZE} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <View style={[labelStyle, styles.name]}>
-            <AppText variant="bodyStrong" style={styles.shrink}>
-              {texts.name}
-            </AppText>
-            {texts.isBest && (
-              <View style={[styles.tag, { backgroundColor: colors.saving }]}>
-                <AppText variant="tag" color="onSaving">
-                  {t('prices.bestPrice')}
-                </AppText>
-              </View>
-            )}
+      {widthClass === 'narrow' ? (
+        <View style={styles.fill}>
+          {name}
+          <View style={styles.wrappingLine}>
+            {total}
+            {difference}
           </View>
-          <AppText variant="rowPrice" isTabular>
-            {texts.total}
-          </AppText>
+          {localPrice}
         </View>
-        <View style={styles.line}>
-          <View style={labelStyle}>
-            <AppText variant="caption" color="secondaryText" style={styles.shrink}>
-              {texts.localPrice}
-            </AppText>
-            {chevron && <AppIcon name={chevron} size={15} color="secondaryText" />}
+      ) : (
+        <View style={styles.fill}>
+          <View style={styles.line}>
+            <View style={styles.fill}>{name}</View>
+            {total}
           </View>
-          {texts.difference !== null && (
-            <AppText
-              variant={texts.isBelowHome ? 'captionStrong' : 'caption'}
-              color={texts.isBelowHome ? 'saving' : 'secondaryText'}
-              isTabular
-            >
-              {texts.difference}
-            </AppText>
-          )}
+          <View style={styles.line}>
+            {localPrice}
+            {difference}
+          </View>
         </View>
-      </View>
+      )}
+    </View>
+  );
+}
+
+function BestPriceTag(): ReactElement {
+  const { t } = useLocale();
+  const colors = useColors();
+  return (
+    <View style={[styles.tag, { backgroundColor: colors.saving }]}>
+      <AppText variant="tag" color="onSaving">
+        {t('prices.bestPrice')}
+      </AppText>
     </View>
   );
 }
@@ -76,18 +98,17 @@ const styles = StyleSheet.create({
     gap: FLAG_GAP,
     minHeight: MIN_ROW_HEIGHT,
     paddingLeft: ROW_PADDING,
-    paddingRight: FLAG_GAP,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  lines: { flex: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+  wrappingLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  tag: {
+    marginVertical: 1,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.badge,
   },
-  label: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1 },
-  name: { flexWrap: 'wrap', columnGap: 6 },
-  shrink: { flexShrink: 1 },
-  tag: { paddingHorizontal: 7, paddingVertical: spacing.xxs, borderRadius: radii.badge },
 });

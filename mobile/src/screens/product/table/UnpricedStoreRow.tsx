@@ -33,7 +33,13 @@ export function UnpricedStoreRow({ row }: { row: UnpricedRow }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: FLAG_GAP, padding: ROW_PADDING },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: FLAG_GAP,
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: spacing.md,
+  },
   flag: { opacity: 0.55 },
   texts: {
     flex: 1,

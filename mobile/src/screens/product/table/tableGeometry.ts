@@ -1,6 +1,4 @@
-import { spacing } from '../../../theme/geometry';
-
 export const FLAG_SIZE = 28;
-export const FLAG_GAP = 10;
-export const ROW_PADDING = spacing.md;
+export const FLAG_GAP = 9;
+export const ROW_PADDING = 10;
 export const MIN_ROW_HEIGHT = 56;
