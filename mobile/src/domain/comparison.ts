@@ -11,6 +11,7 @@ import {
   type RankedRow,
   type UnpricedRow,
 } from './priceRows';
+import { compareRows } from './rowOrder';
 import type { PriceMode } from './settings';
 
 export interface PricingContext {
@@ -84,7 +85,8 @@ function compareInMode(
     priceMode,
     conversion,
   );
-  pricedRows.sort((first, second) => compareRows(first, second, context.homeStoreId));
+  const homeStore = context.visibleStores.find(({ id }) => id === context.homeStoreId);
+  pricedRows.sort((first, second) => compareRows(first, second, homeStore));
 
   const rankedRows = pricedRows.filter(isRankedRow);
   const best = findBestRow(rankedRows, pricedRows);
@@ -107,8 +109,9 @@ export function selectConversion(
   priceCurrencies: string[],
   { rates, currency }: PricingContext,
 ): Conversion {
-  if (rates)
+  if (rates) {
     return { rates: rates.rates, currency: currency in rates.rates ? currency : rates.base };
+  }
 
   const [sharedCurrency] = priceCurrencies;
   if (sharedCurrency && priceCurrencies.every((other) => other === sharedCurrency)) {
@@ -149,20 +152,6 @@ function createRows(
     }
   }
   return { pricedRows, unpricedRows };
-}
-
-function compareRows(first: PricedRow, second: PricedRow, homeStoreId: string): number {
-  return (
-    getSortGroup(first) - getSortGroup(second) ||
-    compareAmounts(first.value ?? 0, second.value ?? 0) ||
-    Number(second.store.id === homeStoreId) - Number(first.store.id === homeStoreId) ||
-    (first.store.id < second.store.id ? -1 : 1)
-  );
-}
-
-function getSortGroup(row: PricedRow): number {
-  if (row.value === null) return 2;
-  return row.missingCosts.length > 0 ? 1 : 0;
 }
 
 /** A "from" price below the cheapest ranked row could still win, so then no row is best. */

@@ -1,6 +1,6 @@
 import type { ComparableOffer, Money, Store } from './catalog';
 import { convertMoney, convertToBase, roundHalfUp, type RateTable } from './conversion';
-import { sumParts, type CostEstimate } from './delivery';
+import { sumParts, type CostEstimate, type CostPart } from './delivery';
 
 export interface PricedRow extends CostEstimate {
   store: Store;
@@ -34,10 +34,7 @@ export function createPricedRow(
   const { rates } = conversion;
   const factor = convertMoney({ amount: 1, currency: offer.currency }, conversion.currency, rates);
   const currency = factor === null ? offer.currency : conversion.currency;
-  const parts = estimate.parts.map((part) => ({
-    ...part,
-    amount: roundHalfUp(part.amount * (factor ?? 1)),
-  }));
+  const parts = convertParts(estimate.parts, factor ?? 1);
   return {
     store,
     offer,
@@ -47,6 +44,19 @@ export function createPricedRow(
     value: convertToBase({ amount: sumParts(estimate.parts), currency: offer.currency }, rates),
     total: { amount: sumParts(parts), currency },
   };
+}
+
+/**
+ * Rounds the running total instead of each part, so the parts add up to the rounded total and
+ * a cheaper row never displays a higher total.
+ */
+function convertParts(parts: CostPart[], factor: number): CostPart[] {
+  let runningTotal = 0;
+  return parts.map((part) => {
+    const previousTotal = runningTotal;
+    runningTotal += part.amount * factor;
+    return { ...part, amount: roundHalfUp(runningTotal) - roundHalfUp(previousTotal) };
+  });
 }
 
 /** A ranked row has a converted total with no unknown part. */
