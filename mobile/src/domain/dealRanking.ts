@@ -24,7 +24,7 @@ export function rankDeals(
       const comparison = compareOffers(listing, context);
       return { listing, comparison, drop: findVisibleDrop(listing.deal, comparison) };
     })
-    .filter(isVisibleDeal);
+    .filter((deal) => isVisibleDeal(deal, context));
 
   return deals.sort(group === 'savings' ? compareBySaving : compareByRank);
 }
@@ -37,10 +37,13 @@ function findVisibleDrop({ drop }: Deal, comparison: Comparison): VisibleDrop | 
   return percent >= 1 ? { store: row.store, percent } : null;
 }
 
-function isVisibleDeal({ listing, comparison, drop }: RankedDeal): boolean {
+function isVisibleDeal(
+  { listing, comparison, drop }: RankedDeal,
+  { rates }: PricingContext,
+): boolean {
   if (listing.deal.drop) return drop !== null;
   // Without rates a saving is unknown rather than absent, so the deal stays with its local price.
-  const isUnconverted = comparison.pricedRows[0]?.value === null;
+  const isUnconverted = rates === null && comparison.pricedRows[0]?.value === null;
   return comparison.saving !== null || isUnconverted;
 }
 

@@ -36,16 +36,19 @@ export function summarizeHistory(
   periodDays: HistoryPeriodDays,
   context: PricingContext,
 ): HistoryResult {
-  const series = allSeries.filter(({ storeId }) =>
+  const visibleSeries = allSeries.filter(({ storeId }) =>
     context.visibleStores.some((store) => store.id === storeId),
   );
+  const conversion = selectConversion(
+    visibleSeries.map(({ currency }) => currency),
+    context,
+  );
+  const series = visibleSeries.filter(({ currency }) => currency in conversion.rates);
+  if (series.length === 0 && visibleSeries.length > 0) return 'noRates';
+
   const end = context.now;
   const dataStart = Math.min(...series.flatMap(({ points }) => points.slice(0, 1).map(getTime)));
   if (dataStart > end - DAY_MS) return 'noHistory';
-
-  const currencies = series.map(({ currency }) => currency);
-  const conversion = selectConversion(currencies, context);
-  if (!currencies.some((currency) => currency in conversion.rates)) return 'noRates';
 
   const periodStart = end - periodDays * DAY_MS;
   const start = Math.max(periodStart, dataStart);
@@ -71,7 +74,7 @@ export function summarizeHistory(
       latest.end === end &&
       compareAmounts(latest.amount, lowest) === 0 &&
       compareAmounts(highest, lowest) > 0,
-    isConverted: currencies.some((currency) => currency !== conversion.currency),
+    isConverted: series.some(({ currency }) => currency !== conversion.currency),
   };
 }
 
