@@ -1,5 +1,6 @@
 const GTIN_PATTERN = /^(\d{8}|\d{12,14})$/;
 const ISBN_10_PATTERN = /^\d{9}[\dX]$/;
+const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
 const SHOP_INTERNAL_PATTERN = /^(02|04|2)/;
 const DUPLICATE_SCAN_WINDOW_MS = 3000;
 
@@ -17,10 +18,10 @@ export function computeCheckDigit(payload: string): number {
 
 /**
  * Returns the shortest of the GTIN's 8-, 13- and 14-digit forms, which is the form that the
- * API uses, or null for a wrong length or check digit.
+ * API uses, or null for a wrong length, a wrong check digit or all zeros.
  */
 export function parseGtin(digits: string): string | null {
-  if (!GTIN_PATTERN.test(digits)) return null;
+  if (!GTIN_PATTERN.test(digits) || Number(digits) === 0) return null;
   if (computeCheckDigit(digits.slice(0, -1)) !== Number(digits.slice(-1))) return null;
 
   const padded = digits.padStart(14, '0');
@@ -30,7 +31,7 @@ export function parseGtin(digits: string): string | null {
 
 /** Like `parseGtin`, but ignores spaces and dashes and also accepts an ISBN-10. */
 export function parseTypedBarcode(text: string): string | null {
-  const characters = text.replace(/[\s-]/g, '').toUpperCase();
+  const characters = text.replace(SEPARATOR_PATTERN, '').toUpperCase();
   return ISBN_10_PATTERN.test(characters) ? convertIsbn10(characters) : parseGtin(characters);
 }
 

@@ -1,7 +1,9 @@
 import trackingParameters from './trackingParameters.generated.json';
 
 const LINK_PATTERN = /(?:https?:\/\/|\bwww\.)[^\s<>"“”„«»]+/i;
-const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?'’\]}]+$/;
+const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?…'’\]}]+$/;
+/** Some stores write the referrer into the path. The server ignores it in the same way. */
+const PATH_REFERRER_PATTERN = /\/ref=.*/;
 
 /** Returns the first link in `text` without its fragment and tracking parameters, or null. */
 export function extractProductLink(text: string): string | null {
@@ -9,7 +11,8 @@ export function extractProductLink(text: string): string | null {
   if (!match) return null;
 
   const link = trimSentencePunctuation(match).replace(/^www\./i, 'https://www.');
-  const [address = '', ...queryParts] = link.replace(/#.*/, '').split('?');
+  const [path = '', ...queryParts] = link.replace(/#.*/, '').split('?');
+  const address = path.replace(PATH_REFERRER_PATTERN, '');
   const query = queryParts
     .join('?')
     .split('&')
@@ -20,7 +23,10 @@ export function extractProductLink(text: string): string | null {
 
 function trimSentencePunctuation(link: string): string {
   const trimmed = link.replace(TRAILING_PUNCTUATION_PATTERN, '');
-  return trimmed.includes('(') ? trimmed : trimmed.replace(/\)+$/, '');
+  const hasUnmatchedParenthesis = trimmed.split(')').length > trimmed.split('(').length;
+  return trimmed.endsWith(')') && hasUnmatchedParenthesis
+    ? trimSentencePunctuation(trimmed.slice(0, -1))
+    : trimmed;
 }
 
 function isTrackingParameter(parameter: string): boolean {
