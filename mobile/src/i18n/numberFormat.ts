@@ -1,10 +1,12 @@
 import memoize from 'lodash/memoize';
 
 import type { Money } from '../domain/catalog';
+import { roundHalfUp } from '../domain/conversion';
 
 const MINUS_SIGN = '−';
 
 export interface NumberFormat {
+  /** Rounds a fractional amount as the price table does. */
   formatMoney(money: Money): string;
   /** Always has a sign, except for zero. */
   formatSignedMoney(money: Money): string;
@@ -32,7 +34,7 @@ export function createNumberFormat(locale: string): NumberFormat {
   });
 
   function formatMoney({ amount, currency }: Money): string {
-    return getExactFormat(currency).format(amount / 100);
+    return getExactFormat(currency).format(roundHalfUp(amount) / 100);
   }
 
   function formatPercent(percent: number): string {

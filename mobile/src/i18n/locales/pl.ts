@@ -106,7 +106,7 @@ export const pl: Dictionary = {
     storeCount_many: 'Porównujemy {{count}} sklepów',
     storeCount_other: 'Porównujemy {{count}} sklepu',
     hot: 'Hity',
-    savings: 'Top oszczędności',
+    savings: 'Oszczędności',
     gems: 'Perełki',
     allCategories: 'Wszystkie',
     drop: 'Spadek o {{percent}} {{inCountry}}',
