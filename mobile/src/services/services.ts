@@ -54,7 +54,7 @@ export interface LinkService {
 }
 
 export interface NetworkService {
-  /** Returns the function that unsubscribes. */
+  /** Reports the current state and each change. Returns the function that unsubscribes. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import noop from 'lodash/noop';
 import { Appearance } from 'react-native';
 
 import type { SystemService } from '../services';
@@ -10,6 +11,7 @@ export const systemService: SystemService = {
   getDeviceLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
   applyTheme(preference, backgroundColor) {
     Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
-    void setBackgroundColorAsync(backgroundColor);
+    // Android rejects while there is no activity; the screens draw their own background.
+    setBackgroundColorAsync(backgroundColor).catch(noop);
   },
 };

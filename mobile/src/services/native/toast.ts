@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
 import { toastColors } from '../../theme/colors';
@@ -21,7 +21,7 @@ export const toastService: ToastService = {
         onPress: action.onPress,
       },
     });
-    // iOS does not announce the snackbar.
-    AccessibilityInfo.announceForAccessibility(message);
+    // Android announces the snackbar by itself.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   },
 };
