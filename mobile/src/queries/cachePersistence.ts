@@ -24,7 +24,7 @@ const CACHE_POLICIES: Record<string, { schema: Schema<unknown>; budgetBytes: num
   categories: { schema: categoriesSchema, budgetBytes: 20_000 },
   rates: { schema: ratesSchema, budgetBytes: 20_000 },
   deals: { schema: dealListSchema, budgetBytes: 1_300_000 },
-  listing: { schema: listingSchema, budgetBytes: 300_000 },
+  listing: { schema: listingSchema, budgetBytes: 200_000 },
 };
 
 export const PERSISTED_QUERY_NAMES = Object.keys(CACHE_POLICIES);
@@ -68,13 +68,19 @@ async function restoreQueries(
 ): Promise<void> {
   const schema = v.object({
     queryKey: v.array(v.unknown()),
-    updatedAt: v.number(),
+    updatedAt: v.pipe(v.number(), v.minValue(0)),
     data: dataSchema,
   });
   for (const { id, json, value } of await readRecords(storage, prefix, schema)) {
     // A corrupt entry counts as the oldest, so it is evicted first.
-    index.set(prefix + id, { byteCount: countBytes(json), updatedAt: value?.updatedAt ?? 0 });
-    if (value) queryClient.setQueryData(value.queryKey, value.data, { updatedAt: value.updatedAt });
+    const updatedAt = Math.min(value?.updatedAt ?? 0, Date.now());
+    index.set(prefix + id, { byteCount: countBytes(json), updatedAt });
+    if (!value) continue;
+
+    const { queryKey, data } = value;
+    queryClient.setQueryData(queryKey, data, { updatedAt });
+    // The clock has been set back since the response, so its age is unknown.
+    if (value.updatedAt > updatedAt) void queryClient.invalidateQueries({ queryKey });
   }
 }
 

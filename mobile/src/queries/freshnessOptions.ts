@@ -6,6 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import { NotFoundError } from '../services/catalogApi';
 
 const RECOVERY_INTERVAL_MS = 20 * SECOND_MS;
+const NOT_FOUND_INTERVAL_MS = 30 * MINUTE_MS;
 const MIN_REFETCH_INTERVAL_MS = MINUTE_MS;
 
 interface FreshnessOptions<Data> {
@@ -20,7 +21,8 @@ export function createFreshness<Data>(
   return {
     staleTime: ({ state }) => getLifetime(state),
     refetchInterval: ({ state }) => {
-      if (state.error && !(state.error instanceof NotFoundError)) return RECOVERY_INTERVAL_MS;
+      if (state.error instanceof NotFoundError) return NOT_FOUND_INTERVAL_MS;
+      if (state.error) return RECOVERY_INTERVAL_MS;
 
       const remainingLifetime = state.dataUpdatedAt + getLifetime(state) - Date.now();
       return Math.max(MIN_REFETCH_INTERVAL_MS, remainingLifetime);

@@ -30,6 +30,7 @@ export function useRetryFailedQueries(): () => void {
   return useCallback(() => {
     void queryClient.refetchQueries({
       type: 'active',
+      fetchStatus: 'idle',
       predicate: ({ state }) => state.status === 'error' || !onlineManager.isOnline(),
     });
   }, [queryClient]);

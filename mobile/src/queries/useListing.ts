@@ -1,17 +1,20 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Listing, ProductReference } from '../domain/catalog';
 import { NotFoundError } from '../services/catalogApi';
 import { useServices } from '../services/ServicesContext';
 import { moveBookmark } from '../state/bookmarks';
 import { markScanUnknown } from '../state/scanHistory';
+import { refreshSnapshots } from '../state/snapshots';
 import { useUserData } from '../state/userData';
 import { createOfferFreshness } from './freshnessOptions';
 import { queryKeys } from './queryKeys';
 
 export function useListing(reference: ProductReference): UseQueryResult<Listing> {
   const { catalogApi } = useServices();
-  const { bookmarks, scans } = useUserData();
+  const userData = useUserData();
+  const { bookmarks, scans } = userData;
 
   async function fetchByBarcode(barcode: string): Promise<Listing> {
     try {
@@ -28,10 +31,18 @@ export function useListing(reference: ProductReference): UseQueryResult<Listing>
     return listing;
   }
 
-  return useQuery({
+  const query = useQuery({
     queryKey: queryKeys.listing(reference),
     queryFn: () =>
       'barcode' in reference ? fetchByBarcode(reference.barcode) : fetchById(reference.productId),
     ...createOfferFreshness(({ offers }: Listing) => offers),
   });
+
+  // A scan that the cache answers gets no response from which to take its snapshot.
+  const { data: listing, dataUpdatedAt: receivedAt } = query;
+  useEffect(() => {
+    if (listing) refreshSnapshots(userData, [{ listing, receivedAt }]);
+  }, [userData, listing, receivedAt]);
+
+  return query;
 }

@@ -1,7 +1,20 @@
-import type { ProductReference, ReceivedListing } from '../domain/catalog';
+import maxBy from 'lodash/maxBy';
+
+import {
+  isReferencedProduct,
+  type ProductReference,
+  type ReceivedListing,
+} from '../domain/catalog';
 import { createSnapshot, type Snapshot } from '../domain/snapshot';
 import { updateRecords, type Collection } from './collection';
 import type { UserData } from './userData';
+
+/** Omits the fallback title when there is an English one, which is shown in its stead. */
+export function createStoredSnapshot(received: ReceivedListing): Snapshot {
+  const snapshot = createSnapshot(received);
+  const { product } = snapshot;
+  return product.titles.en ? { ...snapshot, product: { ...product, title: '' } } : snapshot;
+}
 
 /** Copies newer prices into the bookmarks and scans of the received products. */
 export function refreshSnapshots(userData: UserData, listings: ReceivedListing[]): void {
@@ -9,12 +22,15 @@ export function refreshSnapshots(userData: UserData, listings: ReceivedListing[]
   refreshCollection(userData.scans, listings, ({ listing }) => listing.product.barcode ?? '');
 }
 
-export function findSnapshot(userData: UserData, reference: ProductReference): Snapshot | null {
-  const record =
-    'barcode' in reference
-      ? userData.scans.getState().get(reference.barcode)
-      : userData.bookmarks.getState().get(reference.productId);
-  return record?.snapshot ?? null;
+/** Returns the newest snapshot that a bookmark or a scan has of the product. */
+export function findSnapshot(
+  { bookmarks, scans }: UserData,
+  reference: ProductReference,
+): Snapshot | null {
+  const snapshots = [...bookmarks.getState().values(), ...scans.getState().values()]
+    .flatMap(({ snapshot }) => snapshot ?? [])
+    .filter(({ product }) => isReferencedProduct(product, reference));
+  return maxBy(snapshots, ({ receivedAt }) => receivedAt) ?? null;
 }
 
 function refreshCollection<T extends { snapshot: Snapshot | null }>(
@@ -25,12 +41,17 @@ function refreshCollection<T extends { snapshot: Snapshot | null }>(
   const changes = listings.flatMap((received) => {
     const key = getKey(received);
     const record = collection.getState().get(key);
-    if (!record || received.receivedAt <= (record.snapshot?.receivedAt ?? 0)) return [];
-    return [{ key, record: { ...record, snapshot: createSnapshot(received) } }];
+    if (!record || !isNewer(received, record.snapshot)) return [];
+    return [{ key, record: { ...record, snapshot: createStoredSnapshot(received) } }];
   });
   if (changes.length === 0) return;
 
   updateRecords(collection, (records) => {
     changes.forEach(({ key, record }) => records.set(key, record));
   });
+}
+
+/** A snapshot from the future dates from before the clock was set back. */
+function isNewer({ receivedAt }: ReceivedListing, snapshot: Snapshot | null): boolean {
+  return !snapshot || receivedAt > snapshot.receivedAt || snapshot.receivedAt > Date.now();
 }
