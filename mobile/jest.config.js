@@ -1,3 +1,6 @@
+// Tests state times of day, so they must not depend on the machine's time zone.
+process.env.TZ = 'UTC';
+
 const platforms = ['ios', 'android'];
 
 module.exports = {
@@ -10,10 +13,11 @@ module.exports = {
     moduleNameMapper: {
       // Metro bundles the source, whose callbacks Babel turns into worklets.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    setupFiles: ['<rootDir>/test/setup/hermesIntl.ts'],
+    setupFiles: ['<rootDir>/test/setup/hermesIntl.ts', '<rootDir>/test/setup/nativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
   })),
 };

@@ -1,0 +1,228 @@
+import { screen } from '@testing-library/react-native';
+
+import { getOffer, KETTLE_BARCODE } from '../../../dev/fakes/catalogFixtures';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time';
+import { advanceTime, skipTime } from '../clock';
+import { goOffline, goOnline, suspendApp } from '../deviceEvents';
+import { renderApp, restartApp } from '../renderApp';
+import { listPriceRows, listProductLabels, listProductTitles } from '../screenQueries';
+import { createServices, listToastMessages } from '../testServices';
+import { openProduct, openTab, pullToRefresh, scanBarcode } from '../userActions';
+
+describe('exchange rates', () => {
+  test('are requested at each launch, also when the cached ones are fresh', async () => {
+    const services = await renderApp();
+
+    await restartApp(services);
+
+    expect(services.catalogApi.listRequests('getRates')).toHaveLength(2);
+  });
+
+  test('are refreshed after an hour in the foreground', async () => {
+    const { catalogApi } = await renderApp();
+
+    await advanceTime(59 * MINUTE_MS);
+    expect(catalogApi.listRequests('getRates')).toHaveLength(1);
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(catalogApi.listRequests('getRates')).toHaveLength(2);
+  });
+
+  test.each([
+    [59, '€100.00'],
+    [61, '€80.00'],
+  ])('after %d minutes in the background, 400 PLN is %s', async (minuteCount, expectedPrice) => {
+    const { catalogApi } = await renderApp();
+    catalogApi.catalog.rates.rates.PLN = 5;
+
+    await suspendApp(minuteCount * MINUTE_MS);
+
+    expect(listProductLabels()[2]).toContain(`Wireless Headphones, ${expectedPrice}, Poland`);
+  });
+
+  test('older than seven days still convert, under a banner', async () => {
+    const services = createServices();
+    services.catalogApi.catalog.rates.date = '2027-01-02';
+
+    await renderApp(services);
+
+    expect(screen.getByText('Exchange rates from 2 January 2027.')).toBeOnTheScreen();
+    expect(listProductLabels()[2]).toContain('Wireless Headphones, €100.00, Poland');
+  });
+
+  test('a server without rates gives "Conversion unavailable"', async () => {
+    const services = createServices();
+    services.catalogApi.setFault('getRates', { error: 'notFound' });
+
+    await renderApp(services);
+
+    expect(screen.getByText('Conversion unavailable')).toBeOnTheScreen();
+  });
+
+  test('a withdrawn currency changes to EUR, with one notice', async () => {
+    const services = await renderApp(createServices({ currency: 'CHF' }));
+    delete services.catalogApi.catalog.rates.rates.CHF;
+
+    await restartApp(services);
+    await restartApp(services);
+
+    expect(screen.getByLabelText('Market and currency: Germany, EUR')).toBeOnTheScreen();
+    expect(listToastMessages(services)).toEqual([
+      'CHF no longer has an exchange rate, so prices are now in EUR.',
+    ]);
+  });
+});
+
+describe('offers', () => {
+  test.each([
+    [29, 0],
+    [31, 1],
+  ])('a detail from a list of %d minutes ago takes %d requests', async (minuteCount, count) => {
+    const { catalogApi } = await renderApp();
+    skipTime(minuteCount * MINUTE_MS);
+
+    await openProduct('Steel Kettle');
+
+    expect(catalogApi.listRequests('getProductOffers')).toHaveLength(count);
+  });
+
+  test('an offer past its validUntil is requested again within the 30 minutes', async () => {
+    const services = createServices();
+    getOffer(services.catalogApi.catalog, 'kettle', 'fr').validUntil = '2027-01-10T12:05:00Z';
+    await renderApp(services);
+    skipTime(6 * MINUTE_MS);
+
+    await openProduct('Steel Kettle');
+
+    expect(services.catalogApi.listRequests('getProductOffers')).toEqual([['kettle']]);
+  });
+
+  test('a pull on the detail loads new prices', async () => {
+    const { catalogApi } = await renderApp();
+    await openProduct('Steel Kettle');
+    getOffer(catalogApi.catalog, 'kettle', 'fr').price = 7000;
+
+    await pullToRefresh();
+
+    expect(listPriceRows()[0]).toMatch(/^France, Best price, €70.00/);
+  });
+
+  test('a card opens its prices before any response arrives', async () => {
+    const { catalogApi } = await renderApp();
+    catalogApi.setFault('all', { delayMs: 9000 });
+    await suspendApp(45 * MINUTE_MS);
+
+    await openProduct('Steel Kettle');
+
+    expect(listPriceRows()).toHaveLength(6);
+    expect(screen.getByText('Loaded 45 minutes ago. Checking for newer prices…')).toBeOnTheScreen();
+  });
+
+  test('a failed request shows the cached offers as outdated, with their age', async () => {
+    const { catalogApi } = await renderApp();
+    catalogApi.setFault('all', { error: 'unreachable' });
+    await suspendApp(45 * MINUTE_MS);
+
+    await openProduct('Steel Kettle');
+
+    expect(
+      screen.getByText('Couldn’t refresh, so prices may be outdated. Loaded 45 minutes ago.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Best price')).toBeOnTheScreen();
+  });
+
+  test('past validUntil, offline prices lose the mark and the badge', async () => {
+    await goOffline(await renderApp());
+    await suspendApp(3 * DAY_MS);
+
+    await openProduct('Steel Kettle');
+
+    expect(screen.getByText('Last known price')).toBeOnTheScreen();
+    expect(screen.queryByText('Best price')).not.toBeOnTheScreen();
+    expect(screen.queryByText('−20%')).not.toBeOnTheScreen();
+  });
+});
+
+describe('after a restart', () => {
+  test('the cached deals show before any response arrives', async () => {
+    const services = await renderApp();
+    services.catalogApi.setFault('all', { delayMs: 9000 });
+    skipTime(DAY_MS);
+
+    await restartApp(services);
+
+    expect(listProductTitles()).toEqual(['Steel Kettle', 'Desk Lamp', 'Wireless Headphones']);
+  });
+
+  test('offline, the cached deals show with their timestamp', async () => {
+    const services = await renderApp();
+    await goOffline(services);
+    skipTime(DAY_MS);
+
+    await restartApp(services);
+
+    expect(screen.getByText('Offline. Deals from yesterday, 12:00')).toBeOnTheScreen();
+    expect(listProductTitles()).toHaveLength(3);
+  });
+
+  test('offline, a cached detail opens with its Buy links under a banner', async () => {
+    const services = createServices();
+    services.catalogApi.catalog.deals.hot = [];
+    await scanBarcode(await renderApp(services), KETTLE_BARCODE);
+    await goOffline(services);
+    skipTime(10 * MINUTE_MS);
+
+    await restartApp(services);
+    await scanBarcode(services, KETTLE_BARCODE);
+
+    expect(
+      screen.getByText('Offline, so prices may be outdated. Loaded 10 minutes ago.'),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByRole('link')).toHaveLength(5);
+  });
+
+  test('deals that were cached before the clock was set back are requested again', async () => {
+    const services = await renderApp();
+    skipTime(-DAY_MS);
+
+    await restartApp(services);
+
+    expect(services.catalogApi.listRequests('listDeals')).toHaveLength(2);
+  });
+});
+
+describe('recovery', () => {
+  test('the deals load by themselves when the connection returns', async () => {
+    const services = await renderApp();
+    await goOffline(services);
+    await openTab('Hidden Gems');
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+
+    await goOnline(services);
+
+    expect(listProductTitles()).toEqual(['Desk Lamp']);
+  });
+
+  test('the detail’s banner disappears when the connection returns', async () => {
+    const services = await renderApp();
+    await goOffline(services);
+    await suspendApp(2 * HOUR_MS);
+    await openProduct('Steel Kettle');
+    expect(screen.getByText(/prices may be outdated/)).toBeOnTheScreen();
+
+    await goOnline(services);
+
+    expect(screen.queryByText(/prices may be outdated/)).not.toBeOnTheScreen();
+  });
+
+  test('a failed request is repeated after 20 s without a network event', async () => {
+    const services = createServices();
+    services.catalogApi.setFault('all', { error: 'unreachable' });
+    await renderApp(services);
+
+    services.catalogApi.clearFaults();
+    await advanceTime(20 * SECOND_MS);
+
+    expect(listProductTitles()).toHaveLength(3);
+  });
+});
