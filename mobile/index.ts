@@ -8,7 +8,9 @@ import { toastService } from './src/services/native/toast';
 import type { Services } from './src/services/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+if (!apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https URL at build time, but was ${apiUrl}`);
+}
 
 const services: Services = {
   ...deviceServices,

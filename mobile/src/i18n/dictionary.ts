@@ -8,9 +8,3 @@ type Translation<Source> = {
 
 /** Every key of the English dictionary, plus the plural forms that other languages need. */
 export type Dictionary = Translation<typeof en>;
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-  }
-}

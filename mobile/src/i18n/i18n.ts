@@ -6,6 +6,13 @@ import mapValues from 'lodash/mapValues';
 
 import type { Language } from '../domain/settings';
 import { dictionaries } from './locales';
+import type { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
 
 /** Each language's name in that language, so that it can be found from any other. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

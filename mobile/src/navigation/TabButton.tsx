@@ -7,7 +7,6 @@ import { SpringPressable } from '../components/SpringPressable';
 import { useLocale } from '../i18n/useLocale';
 import { radii, SCAN_BUTTON_RISE, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
-import { LIMITED_FONT_SCALE } from '../theme/typography';
 import type { TabParamList } from './routes';
 
 const SCAN_BUTTON_SIZE = 62;
@@ -60,7 +59,8 @@ export function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactEl
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'text' : 'secondaryText'}
         numberOfLines={1}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1}
       >
         {t(labelKey)}
       </AppText>

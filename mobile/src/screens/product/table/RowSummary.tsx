@@ -46,6 +46,7 @@ export function RowSummary({ countryCode, texts, chevron }: RowSummaryProps): Re
       variant={texts.isBelowHome ? 'captionStrong' : 'caption'}
       color={texts.isBelowHome ? 'saving' : 'secondaryText'}
       isTabular
+      style={styles.amount}
     >
       {texts.difference}
     </AppText>
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
   wrappingLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  amount: { flexShrink: 0 },
   text: { flexShrink: 1, maxWidth: '100%' },
   tag: {
     marginVertical: 1,
