@@ -1,15 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
-import {
-  API_PORT,
-  API_URL,
-  DEMO_PORT,
-  findChromium,
-  getDatabaseUrl,
-  PREVIEW_PORT,
-} from './support/environment';
+import { findChromium } from '../dev/scripts/chromium';
+import { API_PORT, API_URL, DEMO_PORT, getDatabaseUrl, PREVIEW_PORT } from './support/environment';
 
 const STARTUP_TIMEOUT_MS = 10 * 60_000;
+// This also loads .env, which can set CHROMIUM_PATH.
+const databaseUrl = getDatabaseUrl();
 
 export default defineConfig({
   outputDir: 'output/results',
@@ -36,7 +32,7 @@ export default defineConfig({
       command: 'tsx dev/scripts/serveBackend.ts',
       cwd: '..',
       env: {
-        DATABASE_URL: getDatabaseUrl(),
+        DATABASE_URL: databaseUrl,
         API_PORT: String(API_PORT),
         DEMO_PORT: String(DEMO_PORT),
         RATE_LIMIT_PER_SECOND: '0',

@@ -1,9 +1,9 @@
-// Renders the PNG files in mobile/assets from logo.svg. Needs `chromium` on PATH.
+// Renders the PNG files in mobile/assets from logo.svg.
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { findChromium } from './chromium';
 import { repositoryRoot } from './paths';
 
 interface IconVariant {
@@ -27,8 +27,7 @@ const variants: IconVariant[] = [
 
 async function renderIcons(): Promise<void> {
   const logo = await readFile(path.join(assetDirectory, 'logo.svg'), 'utf8');
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: { width: imageSize, height: imageSize } });
   for (const { fileName, logoPercent, css } of variants) {
     await page.setContent(`

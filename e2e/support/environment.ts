@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { loadSettings } from '../../dev/scripts/settings';
 
 export const API_PORT = 18080;
 export const DEMO_PORT = 18090;
@@ -7,11 +7,7 @@ export const API_URL = `http://localhost:${API_PORT}`;
 
 /** A database of its own on the PostgreSQL server at DATABASE_URL. */
 export function getDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
+  const url = new URL(loadSettings().databaseUrl);
   url.pathname = '/pricehop_e2e';
   return url.href;
-}
-
-export function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 }
