@@ -19,8 +19,21 @@ type application struct {
 	logger      *slog.Logger
 }
 
-// openApplication loads the configuration and connects to PostgreSQL.
+// openApplication is connectApplication for the commands that need an up-to-date schema.
 func openApplication(ctx context.Context) (*application, error) {
+	app, err := connectApplication(ctx)
+	if err != nil {
+		return nil, err
+	}
+	if err := database.CheckSchema(ctx, app.pool); err != nil {
+		app.Close()
+		return nil, err
+	}
+	return app, nil
+}
+
+// connectApplication loads the configuration and connects to PostgreSQL.
+func connectApplication(ctx context.Context) (*application, error) {
 	environment, err := config.LoadEnvironment()
 	if err != nil {
 		return nil, err

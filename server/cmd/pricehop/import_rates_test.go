@@ -9,15 +9,15 @@ import (
 const importRatesDocument = `<Envelope><Cube><Cube time="2026-01-09"><Cube currency="GBP" rate="0.85"/></Cube></Cube></Envelope>`
 
 func TestImportRatesPrintsTheCurrentDate(t *testing.T) {
-	cli := newImportCLI(t)
+	cli := newCommandLine(t)
 
-	output := cli.mustRun("import-rates", cli.writeFile(importRatesDocument))
+	output := cli.getOutput("import-rates", cli.writeFile(importRatesDocument))
 
 	assert.Equal(t, "The current rates are those of 2026-01-09, for 2 currencies.\n", output)
 }
 
 func TestImportRatesNeedsASource(t *testing.T) {
-	_, err := newImportCLI(t).run("import-rates")
+	_, err := newCommandLine(t).runCommand("import-rates")
 
 	assert.ErrorContains(t, err, "no source: set rates.source")
 }

@@ -19,7 +19,7 @@ func newMigrateCommand() *cobra.Command {
 }
 
 func runMigrate(command *cobra.Command, _ []string) error {
-	app, err := openApplication(command.Context())
+	app, err := connectApplication(command.Context())
 	if err != nil {
 		return err
 	}

@@ -34,7 +34,7 @@ func runServe(command *cobra.Command, _ []string) error {
 		return err
 	}
 	defer app.Close()
-	if err := app.prepareDatabase(ctx); err != nil {
+	if err := app.syncStores(ctx); err != nil {
 		return err
 	}
 
@@ -62,10 +62,10 @@ func runServe(command *cobra.Command, _ []string) error {
 	return group.Wait()
 }
 
-// prepareDatabase checks the schema, and syncs the stores when this process is going to import for them.
-func (a *application) prepareDatabase(ctx context.Context) error {
-	if err := database.CheckSchema(ctx, a.pool); err != nil || !a.environment.JobsEnabled {
-		return err
+// syncStores writes the configured stores only when this process is going to import for them.
+func (a *application) syncStores(ctx context.Context) error {
+	if !a.environment.JobsEnabled {
+		return nil
 	}
 	isReadOnly, err := database.IsReadOnly(ctx, a.pool)
 	if err != nil {

@@ -42,11 +42,13 @@ func Migrate(pool *pgxpool.Pool) error {
 	return errors.Join(sourceErr, driverErr)
 }
 
-// CheckSchema returns ErrSchemaOutdated when a migration is pending. A newer schema
-// passes, so that the previous release keeps running during an upgrade.
+// CheckSchema returns ErrSchemaOutdated when a migration is pending or unfinished. A newer
+// schema passes, so that the previous release keeps running during an upgrade.
 func CheckSchema(ctx context.Context, pool *pgxpool.Pool) error {
+	// A dirty version has started and not finished, so the schema is that of the version before it.
+	const query = `SELECT greatest(version - dirty::integer, 1) FROM schema_migrations`
 	var version uint
-	err := pool.QueryRow(ctx, `SELECT version FROM schema_migrations`).Scan(&version)
+	err := pool.QueryRow(ctx, query).Scan(&version)
 	pgErr, isPgError := errors.AsType[*pgconn.PgError](err)
 	if errors.Is(err, pgx.ErrNoRows) || (isPgError && pgErr.Code == pgerrcode.UndefinedTable) {
 		return ErrSchemaOutdated

@@ -41,3 +41,11 @@ func TestCheckSchemaAcceptsNewerSchema(t *testing.T) {
 
 	assert.NoError(t, database.CheckSchema(t.Context(), pool))
 }
+
+func TestCheckSchemaRefusesUnfinishedMigration(t *testing.T) {
+	pool := databasetest.NewPool(t)
+	_, err := pool.Exec(t.Context(), `UPDATE schema_migrations SET dirty = true`)
+	require.NoError(t, err)
+
+	assert.ErrorIs(t, database.CheckSchema(t.Context(), pool), database.ErrSchemaOutdated)
+}
