@@ -20,7 +20,7 @@ type Limits struct {
 	MaxBytes int64
 	// StallTimeout bounds the wait for the response headers, and for each read of the body.
 	StallTimeout time.Duration
-	// TotalTimeout bounds all attempts and the body together.
+	// TotalTimeout bounds one call of Open, with its repeated requests and the body.
 	TotalTimeout time.Duration
 	// RetryDelay precedes the first retry, and doubles for each later one.
 	RetryDelay time.Duration

@@ -19,13 +19,18 @@ type responseBody struct {
 func (b *responseBody) Read(buffer []byte) (int, error) {
 	timer := time.AfterFunc(b.stallTimeout, b.cancel)
 	count, err := b.body.Read(buffer)
-	if !timer.Stop() {
-		return count, fmt.Errorf("%w: no data for %s", ErrTimeout, b.stallTimeout)
-	}
-	if err == nil || errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) {
+	switch {
+	case !timer.Stop():
+		return count, interruptedError{fmt.Errorf("%w: no data for %s", ErrTimeout, b.stallTimeout)}
+	case err == nil || errors.Is(err, io.EOF):
 		return count, err
+	case errors.Is(err, context.Canceled) || errors.Is(err, context.DeadlineExceeded):
+		return count, redactRequestError(err)
+	case errors.Is(err, io.ErrUnexpectedEOF):
+		return count, interruptedError{ErrTruncated}
+	default:
+		return count, interruptedError{redactRequestError(err)}
 	}
-	return count, redactRequestError(err)
 }
 
 func (b *responseBody) Close() error {

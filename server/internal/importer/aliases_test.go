@@ -70,7 +70,7 @@ func TestHistoryFollowsAProductThatGainsAGTIN(t *testing.T) {
 func TestBothIDsAreQueuedForSearchWhenAProductGainsAGTIN(t *testing.T) {
 	f := newFixture(t)
 	f.importRows(germany, kettleWithoutGTIN)
-	f.execute(`TRUNCATE search_index_queue`)
+	f.Execute(`TRUNCATE search_index_queue`)
 
 	f.importRows(germany, kettle)
 
@@ -108,7 +108,7 @@ func TestFeedIDSharedByDifferentProductsBecomesNoAlias(t *testing.T) {
 	assert.Equal(t, []string{"de Kettle 2500", "de Toaster 3000"}, f.listOffers())
 }
 
-func TestSharedNamespaceLendsAGTINToAStoreImportedEarlier(t *testing.T) {
+func TestSharedNamespaceAppliesAGTINToAStoreImportedEarlier(t *testing.T) {
 	f := newFixture(t)
 
 	f.importRows(shareNamespace(france), kettleWithoutGTIN)
@@ -117,7 +117,7 @@ func TestSharedNamespaceLendsAGTINToAStoreImportedEarlier(t *testing.T) {
 	assert.Equal(t, []string{"4006381333931", "4006381333931"}, f.listProductIDs())
 }
 
-func TestSharedNamespaceLendsAGTINToAStoreImportedLater(t *testing.T) {
+func TestSharedNamespaceAppliesAGTINToAStoreImportedLater(t *testing.T) {
 	f := newFixture(t)
 
 	f.importRows(shareNamespace(germany), kettle)

@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"slices"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -34,7 +35,7 @@ func (f fixture) startImport(ctx context.Context, store config.Store, release <-
 	})
 	result := make(chan error, 1)
 	go func() {
-		_, err := importer.ImportFeed(ctx, f.pool, store, importer.Options{Source: source})
+		_, err := importer.ImportFeed(ctx, f.Pool, store, importer.Options{Source: source})
 		result <- err
 	}()
 	return result
@@ -96,7 +97,7 @@ func TestCancelledImportIsRecordedAsFailed(t *testing.T) {
 func TestImportKilledAfterWritingOffersChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	f.importRows(germany, kettle)
-	blocker, err := f.pool.Begin(t.Context())
+	blocker, err := f.Pool.Begin(t.Context())
 	require.NoError(t, err)
 	defer blocker.Rollback(t.Context())
 	_, err = blocker.Exec(t.Context(), `LOCK TABLE search_index_queue`)
@@ -105,22 +106,44 @@ func TestImportKilledAfterWritingOffersChangesNothing(t *testing.T) {
 	close(release)
 	result := f.startImport(t.Context(), germany, release, "a,4006381333931,Kettle,18.00,in_stock", toaster)
 
-	f.execute(`SELECT pg_terminate_backend(` + f.waitForSession(`wait_event = 'relation'`) + `)`)
+	f.Execute(`SELECT pg_terminate_backend(` + f.waitForSession(`wait_event = 'relation'`) + `)`)
 
 	require.Error(t, <-result)
 	assert.Equal(t, []string{"de Kettle 2000"}, f.listOffers())
 	assert.Equal(t, []string{"2000"}, f.listKettlePrices())
 }
 
+// writeTruncatedFeed sends more rows than the reader buffers, so some are staged before the body ends.
+func writeTruncatedFeed(writer http.ResponseWriter) {
+	writer.Header().Set("Content-Length", "99999999")
+	_, _ = io.WriteString(writer, buildFeed(slices.Repeat([]string{toaster}, 50_000)...))
+}
+
+func TestRetriedDownloadDiscardsTheRowsOfTheInterruptedOne(t *testing.T) {
+	f := newFixture(t)
+	var requestCount atomic.Int32
+	source := f.startServer(func(writer http.ResponseWriter, _ *http.Request) {
+		if requestCount.Add(1) == 1 {
+			writeTruncatedFeed(writer)
+			return
+		}
+		_, _ = io.WriteString(writer, buildFeed(kettle))
+	})
+
+	_, err := importer.ImportFeed(t.Context(), f.Pool, germany, importer.Options{Source: source})
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"de Kettle 2000"}, f.listOffers())
+}
+
 func TestDownloadThatEndsEarlyChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	f.importRows(germany, kettle)
 	source := f.startServer(func(writer http.ResponseWriter, _ *http.Request) {
-		writer.Header().Set("Content-Length", "99999999")
-		_, _ = io.WriteString(writer, buildFeed(slices.Repeat([]string{toaster}, 50_000)...))
+		writeTruncatedFeed(writer)
 	})
 
-	_, err := importer.ImportFeed(t.Context(), f.pool, germany, importer.Options{Source: source, ConfirmLargeChange: true})
+	_, err := importer.ImportFeed(t.Context(), f.Pool, germany, importer.Options{Source: source, ConfirmLargeChange: true})
 
 	require.ErrorIs(t, err, download.ErrTruncated)
 	assert.Equal(t, []string{"de Kettle 2000"}, f.listOffers())
@@ -132,7 +155,7 @@ func TestErrorPageThatQuotesTheKeyReachesNoErrorOrStatus(t *testing.T) {
 		_, _ = io.WriteString(writer, "Unknown key in "+request.URL.Path)
 	})
 
-	_, err := importer.ImportFeed(t.Context(), f.pool, germany, importer.Options{Source: source})
+	_, err := importer.ImportFeed(t.Context(), f.Pool, germany, importer.Options{Source: source})
 
 	require.Error(t, err)
 	assert.NotContains(t, err.Error()+f.getGermanStatus().Error, "SECRET")

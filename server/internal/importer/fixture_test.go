@@ -7,11 +7,10 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
+	"pricehop/internal/catalog/catalogtest"
 	"pricehop/internal/config"
-	"pricehop/internal/database/databasetest"
 	"pricehop/internal/importer"
 )
 
@@ -24,25 +23,21 @@ const (
 )
 
 var (
-	germany = config.Store{ID: "de", CountryCode: "DE", Currency: "EUR", AffiliateParameter: "tag"}
-	france  = config.Store{ID: "fr", CountryCode: "FR", Currency: "EUR", AffiliateParameter: "tag"}
+	germany = config.Store{ID: "de", CountryCode: "DE", Currency: "EUR", AffiliateParameter: "tag", IDNamespace: "de"}
+	france  = config.Store{ID: "fr", CountryCode: "FR", Currency: "EUR", AffiliateParameter: "tag", IDNamespace: "fr"}
 )
 
 type fixture struct {
-	t    *testing.T
-	pool *pgxpool.Pool
+	*catalogtest.Catalog
+	t *testing.T
 }
 
 // newFixture also marks the test as parallel, since each has its own database.
 func newFixture(t *testing.T) fixture {
 	t.Helper()
 	t.Parallel()
-	f := fixture{t: t, pool: databasetest.NewPool(t)}
-	f.execute(`
-		INSERT INTO stores (id, country_code, currency, language, affiliate_tag, affiliate_parameter,
-			active, offer_max_age, has_price_history, adjusts_vat, destinations)
-		SELECT id, upper(id), 'EUR', id, 'test', 'tag', true, '72 hours', true, false, '[]'
-		FROM unnest(ARRAY['de', 'fr']) id`)
+	f := fixture{Catalog: catalogtest.New(t), t: t}
+	f.Execute(`DELETE FROM stores WHERE id NOT IN ('de', 'fr'); UPDATE stores SET confirmed_at = NULL`)
 	return f
 }
 
@@ -60,7 +55,7 @@ func (f fixture) tryImport(store config.Store, options importer.Options, content
 	f.t.Helper()
 	options.Source = filepath.Join(f.t.TempDir(), "feed.csv")
 	require.NoError(f.t, os.WriteFile(options.Source, []byte(content), 0o600))
-	return importer.ImportFeed(f.t.Context(), f.pool, store, options)
+	return importer.ImportFeed(f.t.Context(), f.Pool, store, options)
 }
 
 // importRows imports with the guards off.
@@ -71,15 +66,9 @@ func (f fixture) importRows(store config.Store, rows ...string) importer.Report 
 	return report
 }
 
-func (f fixture) execute(statement string) {
-	f.t.Helper()
-	_, err := f.pool.Exec(f.t.Context(), statement)
-	require.NoError(f.t, err)
-}
-
 func (f fixture) queryText(query string) []string {
 	f.t.Helper()
-	rows, _ := f.pool.Query(f.t.Context(), query)
+	rows, _ := f.Pool.Query(f.t.Context(), query)
 	values, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	require.NoError(f.t, err)
 	return values
@@ -104,7 +93,7 @@ func (f fixture) listKettlePrices() []string {
 
 func (f fixture) getGermanStatus() importer.Status {
 	f.t.Helper()
-	statuses, err := importer.ListStatus(f.t.Context(), f.pool)
+	statuses, err := importer.ListStatus(f.t.Context(), f.Pool)
 	require.NoError(f.t, err)
 	return statuses[0]
 }

@@ -6,14 +6,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pricehop/internal/config"
 	"pricehop/internal/feed"
-	"pricehop/internal/gtin"
 )
 
 // Options controls one import.
@@ -45,7 +42,6 @@ type Report struct {
 // holds what was counted until then. No error contains the source.
 func ImportFeed(ctx context.Context, pool *pgxpool.Pool, store config.Store, options Options) (Report, error) {
 	options.Source = cmp.Or(options.Source, store.Feed.Source)
-	store.IDNamespace = cmp.Or(store.IDNamespace, store.ID)
 	report, err := runTransaction(ctx, pool, store, options)
 	if err == nil {
 		return report, nil
@@ -54,16 +50,6 @@ func ImportFeed(ctx context.Context, pool *pgxpool.Pool, store config.Store, opt
 		err = errors.Join(err, recordFailure(ctx, pool, store.ID, err))
 	}
 	return report, fmt.Errorf("import the feed of store %s: %w", store.ID, err)
-}
-
-// transaction is the state of one import.
-type transaction struct {
-	tx      pgx.Tx
-	store   config.Store
-	options Options
-	report  Report
-	// appliedAt is the time of the confirmation and of all price changes.
-	appliedAt time.Time
 }
 
 // step is one operation of an import. Its name prefixes its error.
@@ -83,17 +69,22 @@ func runTransaction(ctx context.Context, pool *pgxpool.Pool, store config.Store,
 	defer tx.Rollback(ctx)
 
 	current := &transaction{tx: tx, store: store, options: options}
-	for _, next := range current.listSteps() {
+	err = current.runSteps(ctx)
+	return current.report, err
+}
+
+func (t *transaction) runSteps(ctx context.Context) error {
+	for _, next := range t.listSteps() {
 		if err := next.run(ctx); err != nil {
-			return current.report, fmt.Errorf("%s: %w", next.name, err)
+			return fmt.Errorf("%s: %w", next.name, err)
 		}
 	}
-	return current.report, nil
+	return nil
 }
 
 func (t *transaction) listSteps() []step {
 	steps := []step{
-		{"configure transaction", t.configure},
+		{"configure transaction", t.configurePlanner},
 		{"lock store", t.lockStore},
 		{"read feed", t.stageFeed},
 		{"lock catalogue", t.lockCatalog},
@@ -114,24 +105,4 @@ func (t *transaction) listSteps() []step {
 		{"record status", t.recordSuccess},
 		{"commit", t.tx.Commit},
 	}...)
-}
-
-// execute runs statements in order, with the import's named arguments.
-func (t *transaction) execute(ctx context.Context, statements ...string) error {
-	for _, statement := range statements {
-		if _, err := t.tx.Exec(ctx, statement, t.getArguments()); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-func (t *transaction) getArguments() pgx.NamedArgs {
-	return pgx.NamedArgs{
-		"store_id":            t.store.ID,
-		"currency":            t.store.Currency,
-		"applied_at":          t.appliedAt,
-		"gtin_limit":          int64(gtin.Limit),
-		"is_shared_namespace": t.store.IDNamespace != t.store.ID,
-	}
 }

@@ -42,7 +42,7 @@ func TestOfferThatReturnsUnchangedIsListedAgain(t *testing.T) {
 func TestUnchangedFeedConfirmsExpiredOffers(t *testing.T) {
 	f := newFixture(t)
 	f.importRows(germany, kettle)
-	f.execute(`UPDATE stores SET confirmed_at = now() - interval '4 days'`)
+	f.Execute(`UPDATE stores SET confirmed_at = now() - interval '4 days'`)
 
 	report := f.importRows(germany, kettle)
 
@@ -98,7 +98,7 @@ func TestProgressEndsAtTheRowCount(t *testing.T) {
 func TestSearchQueueGetsOnlyChangesOfTextOrListing(t *testing.T) {
 	f := newFixture(t)
 	f.importRows(germany, kettle, toaster, blender)
-	f.execute(`TRUNCATE search_index_queue`)
+	f.Execute(`TRUNCATE search_index_queue`)
 
 	f.importRows(germany,
 		"a,4006381333931,Kettle,18.00,in_stock",

@@ -58,7 +58,7 @@ func TestRemovedOfferLeavesNoBoundaries(t *testing.T) {
 func TestImportAfterAnExpiryRecordsAnOutage(t *testing.T) {
 	f := newFixture(t)
 	f.importRows(germany, kettle)
-	f.execute(`UPDATE stores SET confirmed_at = now() - interval '82 hours'`)
+	f.Execute(`UPDATE stores SET confirmed_at = now() - interval '82 hours'`)
 
 	f.importRows(germany, kettle)
 	f.importRows(germany, kettle)

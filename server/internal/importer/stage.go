@@ -32,6 +32,20 @@ func (t *transaction) stageFeed(ctx context.Context) error {
 	if err := t.execute(ctx, createStagedOffers); err != nil {
 		return err
 	}
+	if err := download.RetryInterrupted(ctx, downloadLimits, func() error { return t.copyFeed(ctx) }); err != nil {
+		return err
+	}
+	if t.report.OfferCount == 0 {
+		return describeEmptyFeed(t.report.Summary)
+	}
+	return t.execute(ctx, `ANALYZE staged_offers (product_id, feed_key)`)
+}
+
+// copyFeed replaces the rows of staged_offers, which an interrupted download can have left.
+func (t *transaction) copyFeed(ctx context.Context) error {
+	if err := t.execute(ctx, `TRUNCATE staged_offers`); err != nil {
+		return err
+	}
 	batches := make(chan []feed.Offer, 4)
 	group, groupCtx := errgroup.WithContext(ctx)
 	group.Go(func() error {
@@ -44,13 +58,7 @@ func (t *transaction) stageFeed(ctx context.Context) error {
 		t.report.OfferCount = int(rowCount)
 		return err
 	})
-	if err := group.Wait(); err != nil {
-		return err
-	}
-	if t.report.OfferCount == 0 {
-		return describeEmptyFeed(t.report.Summary)
-	}
-	return t.execute(ctx, `ANALYZE staged_offers (product_id, feed_key)`)
+	return group.Wait()
 }
 
 func (t *transaction) readFeed(ctx context.Context, batches chan<- []feed.Offer) error {

@@ -45,7 +45,11 @@ func GetLatest(ctx context.Context, pool *pgxpool.Pool) (api.ExchangeRates, erro
 // Bank's XML format. It returns the rates that are current afterwards, which
 // are the stored ones if source is older.
 func Import(ctx context.Context, pool *pgxpool.Pool, source string) (api.ExchangeRates, error) {
-	newest, err := readSource(ctx, source)
+	var newest dailyRates
+	err := download.RetryInterrupted(ctx, downloadLimits, func() (err error) {
+		newest, err = readSource(ctx, source)
+		return err
+	})
 	if err != nil {
 		return api.ExchangeRates{}, fmt.Errorf("import exchange rates: %w", err)
 	}

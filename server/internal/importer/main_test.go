@@ -1,0 +1,11 @@
+package importer
+
+import (
+	"testing"
+	"time"
+)
+
+func TestMain(m *testing.M) {
+	downloadLimits.RetryDelay = time.Millisecond
+	m.Run()
+}
