@@ -5,55 +5,38 @@ import (
 	_ "embed"
 	"html"
 	"strings"
-	"sync"
 )
 
-// categoryByNodeName maps nodes of the taxonomy's first two levels. A
-// second-level node overrides its parent. taxonomy_ids.txt follows the same rules.
-var categoryByNodeName = map[string]string{
-	"electronics":                    "electronics",
-	"cameras & optics":               "electronics",
-	"software":                       "electronics",
-	"home & garden":                  "home",
-	"furniture":                      "home",
-	"kitchen & dining":               "kitchen",
-	"toys & games":                   "toys",
-	"baby toys & activity equipment": "toys",
-	"sporting goods":                 "sports",
-	"apparel & accessories":          "fashion",
-	"luggage & bags":                 "fashion",
-	"health & beauty":                "beauty",
-	"hardware":                       "diy",
-	"lawn & garden":                  "diy",
-	"books":                          "books",
-	"magazines & newspapers":         "books",
-	"sheet music":                    "books",
-	"food, beverages & tobacco":      "food",
-	"tobacco products":               OtherID,
-}
+var (
+	//go:embed taxonomy_ids.txt
+	taxonomyIDs string
+	//go:embed taxonomy_names.txt
+	taxonomyNames string
 
-//go:embed taxonomy_ids.txt
-var taxonomyIDs string
+	categoryByNodeID   = parseTable(taxonomyIDs, strings.Fields)
+	categoryByNodeName = parseTable(taxonomyNames, func(name string) []string { return []string{name} })
+)
 
-var loadCategoryByNodeID = sync.OnceValue(func() map[string]string {
-	categoryByNodeID := map[string]string{}
-	for line := range strings.Lines(taxonomyIDs) {
+// parseTable reads lines that hold a category id, and then the text that splitKeys divides into keys.
+func parseTable(table string, splitKeys func(string) []string) map[string]string {
+	categoryByKey := map[string]string{}
+	for line := range strings.Lines(table) {
 		if strings.HasPrefix(line, "#") {
 			continue
 		}
-		categoryID, nodeIDs, _ := strings.Cut(line, " ")
-		for nodeID := range strings.FieldsSeq(nodeIDs) {
-			categoryByNodeID[nodeID] = categoryID
+		categoryID, keys, _ := strings.Cut(strings.TrimSpace(line), " ")
+		for _, key := range splitKeys(keys) {
+			categoryByKey[key] = categoryID
 		}
 	}
-	return categoryByNodeID
-})
+	return categoryByKey
+}
 
 // MapTaxonomy returns the category id for a google_product_category value: a
-// numeric id, an English path, or both as in "784 - Media > Books".
+// numeric id, a path, or both as in "784 - Media > Books".
 func MapTaxonomy(value string) string {
 	nodeID, _, _ := strings.Cut(value, " ")
-	if categoryID, found := loadCategoryByNodeID()[nodeID]; found {
+	if categoryID, found := categoryByNodeID[nodeID]; found {
 		return categoryID
 	}
 	path := strings.ToLower(html.UnescapeString(value))

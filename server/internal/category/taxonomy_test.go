@@ -27,6 +27,14 @@ func TestMapTaxonomyAcceptsAPathAtAnyDepth(t *testing.T) {
 	})
 }
 
+func TestMapTaxonomyAcceptsALocalisedPath(t *testing.T) {
+	assertCategories(t, map[string]string{
+		"Möbel > Stühle":                   "home",
+		"Vêtements et accessoires":         "fashion",
+		"Dom i ogród > Kuchnia i jadalnia": "kitchen",
+	})
+}
+
 func TestMapTaxonomyPrefersTheSecondLevel(t *testing.T) {
 	assertCategories(t, map[string]string{
 		"Home & Garden > Kitchen & Dining > Cookware":  "kitchen",
@@ -43,7 +51,7 @@ func TestEveryMappedCategoryIsListed(t *testing.T) {
 	for _, category := range All {
 		listed[category.ID] = true
 	}
-	for _, table := range []map[string]string{categoryByNodeName, loadCategoryByNodeID()} {
+	for _, table := range []map[string]string{categoryByNodeName, categoryByNodeID} {
 		for node, categoryID := range table {
 			assert.True(t, listed[categoryID], node)
 		}

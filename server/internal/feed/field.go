@@ -41,7 +41,7 @@ var namesByField = [fieldCount][]string{
 	fieldGTIN:         {"gtin", "ean", "product_gtin", "upc", "isbn"},
 	fieldBrand:        {"brand", "brand_name"},
 	fieldImageLink:    {"image_link", "merchant_image_url", "aw_image_url"},
-	fieldCategory:     {"google_product_category"},
+	fieldCategory:     {"google_product_category", "category_name"},
 	fieldAvailability: {"availability", "in_stock", "stock_status"},
 	fieldCondition:    {"condition"},
 	fieldSalePrice:    {"sale_price"},

@@ -63,6 +63,7 @@ func TestInvalidOptionalValueIsReportedAndTheRowImported(t *testing.T) {
 		{cells{"gtin": "2406024003177"}, ReasonShopInternalGTIN},
 		{cells{"image_link": "data:image/png"}, ReasonInvalidImage},
 		{cells{"shipping": "DE:::4.90 USD"}, ReasonInvalidShipping},
+		{cells{"shipping(country:price)": "FR:75:Express:9.90 EUR"}, ReasonInvalidShipping},
 		{cells{"shipping": "DE:Express:4.90 EUR"}, ReasonInvalidShipping},
 	} {
 		actual := readValidFeed(t, buildRow(test.overrides))
@@ -115,10 +116,19 @@ func TestShippingKeepsTheCheapestCostForEachWholeCountry(t *testing.T) {
 		{cells{"shipping(country:price)": "DE:4,90 EUR,AT:0 EUR"}, map[string]int64{"DE": 490, "AT": 0}},
 		{cells{"shipping(price:country:min_handling_time)": "4.90 EUR:fr:1"}, map[string]int64{"FR": 490}},
 		{cells{"shipping": "DE::Express:9.90 EUR", "Shipping": "DE::Standard:4.90 EUR"}, map[string]int64{"DE": 490}},
+		{cells{"shipping": "DE:::4.90 EUR:1:2:3:4"}, map[string]int64{"DE": 490}},
 		{cells{"shipping": "4.90"}, map[string]int64{"DE": 490}},
 		{cells{"shipping": "DE:BY:Local:1.00 EUR"}, nil},
 		{cells{"shipping(country:price)": "DE:"}, nil},
 	} {
 		assert.Equal(t, test.expected, readSingleOffer(t, buildRow(test.overrides)).Shipping, test.overrides)
 	}
+}
+
+func TestShippingColumnWithAnotherUnitIsNotACost(t *testing.T) {
+	assert.Nil(t, readSingleOffer(t, buildRow(cells{"shipping (days)": "3"})).Shipping)
+}
+
+func TestAwinCategoryNameSelectsTheCategory(t *testing.T) {
+	assert.Equal(t, "fashion", readSingleOffer(t, buildRow(cells{"category_name": "Men's Footwear"})).CategoryID)
 }

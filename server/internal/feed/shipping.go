@@ -11,7 +11,7 @@ var defaultShippingParts = map[int][]string{
 	1: {"price"},
 	2: {"country", "price"},
 	4: {"country", "region", "service", "price"},
-	8: {"country", "region", "service", "price"},
+	8: {"country", "region", "service", "price", "minhandlingtime", "maxhandlingtime", "mintransittime", "maxtransittime"},
 }
 
 // shippingEntry is one unvalidated delivery option.
@@ -72,9 +72,13 @@ func parseShippingEntry(text string, partNames []string) shippingEntry {
 	if partNames == nil {
 		partNames = defaultShippingParts[len(values)]
 	}
-	entry := shippingEntry{isMalformed: partNames == nil}
-	for index := range min(len(values), len(partNames)) {
-		entry.setPart(partNames[index], strings.TrimSpace(values[index]))
+	// With surplus values, the one at the index of the price can be a region or a number of days.
+	if len(values) > len(partNames) {
+		return shippingEntry{isMalformed: true}
+	}
+	var entry shippingEntry
+	for index, value := range values {
+		entry.setPart(partNames[index], strings.TrimSpace(value))
 	}
 	return entry
 }

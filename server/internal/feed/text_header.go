@@ -42,16 +42,17 @@ func compareHeaders(first, second header) int {
 
 func bindColumn(name string, index int, bindings bindingsByName) []column {
 	matches := bindings[normalizeName(name)]
-	baseName, parts, hasParts := strings.Cut(name, "(")
-	if len(matches) == 0 && hasParts {
-		// Parentheses on another field can change its meaning, as in "price (net)".
+	baseName, parts, _ := strings.Cut(name, "(")
+	shippingParts := parseShippingParts(parts)
+	if len(matches) == 0 && shippingParts != nil {
+		// Any other parentheses can change a field's meaning, as in "price (net)" or "shipping (days)".
 		matches = slices.DeleteFunc(slices.Clone(bindings[normalizeName(baseName)]),
 			func(match binding) bool { return match.field != fieldShipping })
 	}
 	var columns []column
 	for _, match := range matches {
 		if match.field == fieldShipping {
-			match.shippingParts = parseShippingParts(parts)
+			match.shippingParts = shippingParts
 		}
 		columns = append(columns, column{binding: match, index: index})
 	}
