@@ -56,7 +56,7 @@ func (h *handlers) GetPriceHistory(
 	if err != nil {
 		return nil, err
 	}
-	return api.GetPriceHistory200JSONResponse{ProductID: catalog.FormatProductID(productID), Series: replaceNilSlice(series)}, nil
+	return api.GetPriceHistory200JSONResponse{ProductID: catalog.FormatProductID(productID), Series: series}, nil
 }
 
 // parseProductID fails only for a number beyond int64, since the validator has checked the digits.
@@ -66,12 +66,4 @@ func parseProductID(text string) (int64, error) {
 		return 0, errProductNotFound
 	}
 	return productID, nil
-}
-
-// replaceNilSlice makes an empty result encode as [] and not as null.
-func replaceNilSlice[T any](items []T) []T {
-	if items == nil {
-		return []T{}
-	}
-	return items
 }

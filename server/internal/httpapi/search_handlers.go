@@ -32,7 +32,8 @@ func (h *handlers) SuggestQueries(
 	if err != nil {
 		return nil, err
 	}
-	return api.SuggestQueries200JSONResponse{Suggestions: replaceNilSlice(suggestions)}, nil
+	// A nil slice would be encoded as null.
+	return api.SuggestQueries200JSONResponse{Suggestions: append([]string{}, suggestions...)}, nil
 }
 
 func (h *handlers) SearchProducts(

@@ -87,6 +87,16 @@ func TestSearchFindsProductByLinkWithAnotherAffiliateTag(t *testing.T) {
 	assert.Equal(t, []string{"2"}, f.searchProductIDs("https://uk.example/p/2?partner=other"))
 }
 
+func TestSearchKeepsALinkParameterThatIsAnotherStoresAffiliateParameter(t *testing.T) {
+	f := newFixture(t)
+	f.AddOffers(
+		offer{ProductID: 1, StoreID: "de", Price: 100, URL: "https://de.example/p"},
+		offer{ProductID: 2, StoreID: "de", Price: 100, URL: "https://de.example/p?partner=2"},
+	)
+
+	assert.Equal(t, []string{"2"}, f.searchProductIDs("https://de.example/p?partner=2"))
+}
+
 func TestSearchFindsNothingForUnknownOrMalformedLink(t *testing.T) {
 	f := newFixture(t)
 	f.addKettles(1)
