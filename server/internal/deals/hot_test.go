@@ -55,6 +55,16 @@ func TestHotDealsExcludeChangesThatAreNotRealRecentDrops(t *testing.T) {
 	}
 }
 
+func TestHotDealsExcludeADropFromAPriceBeforeALongOutage(t *testing.T) {
+	t.Parallel()
+	c := catalogtest.New(t)
+	c.AddPrices(1, prices{"fr": 8000})
+	c.AddHistory(1, "fr", history{90: 10000, 1: 8000})
+	c.Execute(`INSERT INTO store_outages VALUES ('fr', now() - interval '60 days', now() - interval '1 day')`)
+
+	assert.Equal(t, 0, curateDeals(t, c).DealCounts[api.DealGroupHot])
+}
+
 func TestHotDealsAreRankedByDrop(t *testing.T) {
 	t.Parallel()
 	c := catalogtest.New(t)

@@ -75,7 +75,8 @@ func ListGroup(ctx context.Context, pool *pgxpool.Pool, group api.DealGroup, dat
 	return slices.DeleteFunc(items, func(item api.DealListing) bool { return !isStillValid(item, euroRates) }), nil
 }
 
-// isStillValid reports whether the item is available at plausible prices, and whether its drop still holds.
+// isStillValid reports whether the item is available at plausible prices, and whether its drop,
+// or else its saving, still holds.
 func isStillValid(item api.DealListing, euroRates exchangeRates) bool {
 	drop := item.Deal.Drop
 	var offers []offer
@@ -89,8 +90,9 @@ func isStillValid(item api.DealListing, euroRates exchangeRates) bool {
 		}
 		offers = append(offers, o)
 	}
-	if len(offers) == 0 || !compareOffers(offers, euroRates).isPlausible {
-		return false
+	result := compareOffers(offers, euroRates)
+	if drop == nil {
+		return result.isPlausible && result.saving >= minSaving
 	}
-	return drop == nil || slices.ContainsFunc(offers, func(o offer) bool { return computeDrop(o) > 0 })
+	return result.isPlausible && slices.ContainsFunc(offers, func(o offer) bool { return computeDrop(o) > 0 })
 }

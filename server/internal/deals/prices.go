@@ -3,19 +3,11 @@ package deals
 
 import (
 	"cmp"
-	"context"
-	"errors"
 	"slices"
-	"time"
-
-	"github.com/jackc/pgx/v5/pgxpool"
-
-	"pricehop/internal/rates"
 )
 
 const (
-	maxRateAgeDays = 7
-	minDrop        = 0.05
+	minDrop = 0.05
 	// A price this many times the next lower one suggests another pack size or a misplaced decimal point.
 	maxPriceStep = 1.9
 	// The highest plausible price of a product, as a multiple of its lowest.
@@ -37,28 +29,6 @@ type comparison struct {
 	// saving is the gap between the lowest and the highest price, as a fraction of the highest.
 	saving          float64
 	cheapestStoreID string
-}
-
-// exchangeRates maps a currency code to its units per euro.
-type exchangeRates map[string]float64
-
-// loadUsableRates returns no rates when they are missing or older than maxRateAgeDays.
-func loadUsableRates(ctx context.Context, pool *pgxpool.Pool) (exchangeRates, error) {
-	latest, err := rates.GetLatest(ctx, pool)
-	if errors.Is(err, rates.ErrNotFound) {
-		return nil, nil
-	}
-	if err != nil {
-		return nil, err
-	}
-	if latest.Date.Before(getToday().AddDate(0, 0, -maxRateAgeDays)) {
-		return nil, nil
-	}
-	return latest.Rates, nil
-}
-
-func getToday() time.Time {
-	return time.Now().UTC().Truncate(24 * time.Hour)
 }
 
 // comparablePrice is a price in euros, or in its own currency when that has no rate.

@@ -20,7 +20,8 @@ type product struct {
 // productsQuery returns every offer, ordered by product. An offer that fell to its current
 // price in the last 7 days has a previous_price: its lowest price in the 30 days before
 // that moment, including the price that was in force when those 30 days began. A lower
-// price after that moment counts too, since the current price is then a rise.
+// price after that moment counts too, since the current price is then a rise. A store
+// that was expired for all of those 30 days had no price to drop from.
 const productsQuery = `
 WITH drops AS (
     SELECT o.product_id, o.store_id, o.currency, o.price, min(c.changed_at) AS dropped_at
@@ -32,6 +33,10 @@ WITH drops AS (
           SELECT FROM price_changes earlier
           WHERE earlier.product_id = c.product_id AND earlier.store_id = c.store_id
             AND earlier.changed_at < c.changed_at AND earlier.price > c.price
+      )
+      AND NOT EXISTS (
+          SELECT FROM store_outages
+          WHERE store_id = c.store_id AND starts_at <= c.changed_at - interval '30 days' AND ends_at >= c.changed_at
       )
     GROUP BY o.product_id, o.store_id, o.currency, o.price
 ), previous_prices AS MATERIALIZED (
@@ -90,31 +95,4 @@ func forEachProduct(ctx context.Context, pool *pgxpool.Pool, visit func(product)
 	}
 	finishProduct()
 	return nil
-}
-
-// catalogState holds the facts about the whole catalogue that the rules depend on.
-type catalogState struct {
-	// storeCount counts the stores that have an available offer.
-	storeCount int
-	// hasPriceHistory is false until some offer has had two prices.
-	hasPriceHistory bool
-	euroRates       exchangeRates
-}
-
-func loadCatalogState(ctx context.Context, pool *pgxpool.Pool) (catalogState, error) {
-	var state catalogState
-	err := pool.QueryRow(ctx, `
-		SELECT
-		    (SELECT count(*) FROM stores s WHERE EXISTS (SELECT FROM current_offers WHERE store_id = s.id AND available)),
-		    EXISTS (
-		        SELECT FROM price_changes
-		        WHERE changed_at <= now()
-		        GROUP BY product_id, store_id
-		        HAVING min(price) < max(price)
-		    )`).Scan(&state.storeCount, &state.hasPriceHistory)
-	if err != nil {
-		return catalogState{}, fmt.Errorf("read the catalogue state: %w", err)
-	}
-	state.euroRates, err = loadUsableRates(ctx, pool)
-	return state, err
 }

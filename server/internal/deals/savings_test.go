@@ -72,3 +72,22 @@ func TestDealDisappearsWhenItsPriceBecomesImplausible(t *testing.T) {
 
 	assert.Empty(t, listDeals(t, c, api.DealGroupSavings))
 }
+
+func TestDealDisappearsWhenItsCheapestOfferSellsOut(t *testing.T) {
+	t.Parallel()
+	c := catalogtest.New(t)
+	c.AddPrices(1, prices{"de": 8000, "fr": 10000})
+	curateDeals(t, c)
+
+	c.Execute(`UPDATE offers SET in_stock = false WHERE store_id = 'de'`)
+
+	assert.Empty(t, listDeals(t, c, api.DealGroupSavings))
+}
+
+func TestSavingJustBelowThePriceStepLimitIsADeal(t *testing.T) {
+	t.Parallel()
+	c := catalogtest.New(t)
+	c.AddPrices(1, prices{"de": 1000, "fr": 1899})
+
+	assert.Equal(t, 1, curateDeals(t, c).DealCounts[api.DealGroupSavings])
+}
