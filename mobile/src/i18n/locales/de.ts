@@ -166,6 +166,7 @@ export const de: Dictionary = {
     outOfStockMessage: 'Setze es auf deine Merkliste, um es später wiederzufinden.',
     buy: 'Kaufen',
     buyLabel: 'Für {{price}} {{inCountry}} kaufen',
+    samePrice: 'Gleicher Preis',
     differenceLabel: '{{difference}} im Vergleich zu deinem Markt',
     commissionShort: 'Für Käufe erhalten wir ggf. eine Provision.',
     commission:

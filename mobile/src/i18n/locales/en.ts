@@ -149,6 +149,7 @@ export const en = {
     outOfStockMessage: 'Bookmark it to find it again later.',
     buy: 'Buy',
     buyLabel: 'Buy {{inCountry}} for {{price}}',
+    samePrice: 'Same price',
     differenceLabel: '{{difference}} compared with your market',
     commissionShort: 'We may earn a commission on purchases.',
     commission:

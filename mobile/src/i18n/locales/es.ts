@@ -166,6 +166,7 @@ export const es: Dictionary = {
     outOfStockMessage: 'Añádelo a favoritos para encontrarlo más tarde.',
     buy: 'Comprar',
     buyLabel: 'Comprar {{inCountry}} por {{price}}',
+    samePrice: 'Mismo precio',
     differenceLabel: '{{difference}} respecto a tu país',
     commissionShort: 'Podemos recibir una comisión por las compras.',
     commission:

@@ -171,6 +171,7 @@ export const fr: Dictionary = {
     outOfStockMessage: 'Ajoutez-le à vos favoris pour le retrouver plus tard.',
     buy: 'Acheter',
     buyLabel: 'Acheter {{inCountry}} pour {{price}}',
+    samePrice: 'Même prix',
     differenceLabel: '{{difference}} par rapport à votre pays',
     commissionShort: 'Vos achats peuvent nous rapporter une commission.',
     commission:

@@ -168,6 +168,7 @@ export const it: Dictionary = {
     outOfStockMessage: 'Aggiungilo ai preferiti per ritrovarlo più tardi.',
     buy: 'Compra',
     buyLabel: 'Compra {{inCountry}} a {{price}}',
+    samePrice: 'Stesso prezzo',
     differenceLabel: '{{difference}} rispetto al tuo paese',
     commissionShort: 'Potremmo ricevere una commissione sugli acquisti.',
     commission:

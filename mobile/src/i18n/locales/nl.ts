@@ -161,6 +161,7 @@ export const nl: Dictionary = {
     outOfStockMessage: 'Zet het bij je favorieten om het later terug te vinden.',
     buy: 'Kopen',
     buyLabel: 'Kopen {{inCountry}} voor {{price}}',
+    samePrice: 'Zelfde prijs',
     differenceLabel: '{{difference}} ten opzichte van jouw markt',
     commissionShort: 'We kunnen commissie krijgen op aankopen.',
     commission:

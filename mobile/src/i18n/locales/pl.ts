@@ -168,6 +168,7 @@ export const pl: Dictionary = {
     outOfStockMessage: 'Dodaj go do ulubionych, aby wrócić do niego później.',
     buy: 'Kup',
     buyLabel: 'Kup {{inCountry}} za {{price}}',
+    samePrice: 'Ta sama cena',
     differenceLabel: '{{difference}} w porównaniu z Twoim krajem',
     commissionShort: 'Za zakupy możemy otrzymać prowizję.',
     commission:

@@ -8,7 +8,7 @@ export interface RowTexts {
   total: string;
   /** The local price; for a delivered price also what was added or is unknown. */
   localPrice: string;
-  /** The difference from the home market, or the home market's own label. */
+  /** The difference from the home market, or a label where there is none. */
   difference: string | null;
   isBelowHome: boolean;
   isBest: boolean;
@@ -37,9 +37,10 @@ export function useRowTexts(row: PricedRow, comparison: Comparison): RowTexts {
   const total = missingCosts.length > 0 ? t('prices.from', { price }) : price;
   const localPrice = describeLocalPrice();
   const isBest = row === best && !isExpired;
-  const homeLabel = isHome ? t('market.yourMarket') : null;
   const difference = home && !isHome && isRankedRow(row) ? subtractTotals(row, home) : null;
-  const differenceText = difference && formatSignedMoney(difference);
+  const differenceText = difference?.amount ? formatSignedMoney(difference) : null;
+  const samePriceLabel = difference?.amount === 0 ? t('product.samePrice') : null;
+  const homeLabel = isHome ? t('market.yourMarket') : samePriceLabel;
 
   const labelParts = [
     name,
