@@ -6,6 +6,8 @@ const platforms = ['ios', 'android'];
 module.exports = {
   // The first test of a file also loads the app, which takes several seconds on a cold cache.
   testTimeout: 60_000,
+  // Each file that renders the app leaves a few hundred megabytes in its worker.
+  workerIdleMemoryLimit: '800MB',
   projects: platforms.map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
