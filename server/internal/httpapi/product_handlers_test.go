@@ -88,6 +88,18 @@ func TestSalePriceIsValidUntilTheSaleEnds(t *testing.T) {
 	assert.Equal(t, saleEnd, actual.ValidUntil)
 }
 
+func TestRegularPriceIsValidUntilTheSaleStarts(t *testing.T) {
+	f := newFixture(t)
+	f.AddOffers(offer{ProductID: kettleID, StoreID: "de", Price: 2999})
+	saleStart := time.Now().UTC().Add(time.Hour).Truncate(time.Second)
+	f.Execute(`UPDATE offers SET sale_price = 1999, sale_starts_at = $1`, saleStart)
+
+	actual := getJSON[api.Listing](f, kettlePath).Offers[0]
+
+	assert.Equal(t, int64(2999), actual.Price)
+	assert.Equal(t, saleStart, actual.ValidUntil)
+}
+
 func TestOfferOfUnconfirmedStoreIsNotAvailable(t *testing.T) {
 	f := newFixture(t)
 	f.AddOffers(offer{ProductID: kettleID, StoreID: "de", Price: 2999})
