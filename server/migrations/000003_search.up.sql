@@ -24,17 +24,26 @@ CREATE TABLE search_postings (
 -- Roaring bitmaps are already compressed.
 ALTER TABLE search_postings ALTER bitmap SET STORAGE EXTERNAL;
 
+-- The terms without a digit. Two words that are one edit apart have a common
+-- element in deletions: the word itself, and the word without each of its letters.
+CREATE TABLE search_words (
+    word      text   COLLATE "C" PRIMARY KEY,
+    deletions text[] COLLATE "C" NOT NULL
+);
+
+-- Without a pending list, which every lookup would scan.
+CREATE INDEX search_words_deletions ON search_words USING gin (deletions) WITH (fastupdate = off);
+
 -- Short runs of title words, offered as completions.
 CREATE TABLE search_phrases (
-    -- The phrase without case, accents and punctuation.
+    phrase         text COLLATE "C" PRIMARY KEY,
+    -- The phrase without accents and punctuation.
     key            text COLLATE "C" NOT NULL,
-    phrase         text COLLATE "C" NOT NULL,
     document_count integer          NOT NULL,
     -- Lets an index scan return a prefix's most frequent phrases first. 0 means unused.
     tier           integer          NOT NULL GENERATED ALWAYS AS (
         width_bucket(document_count, '{1,2,4,16,64,256,1024,4096,16384}'::integer[])
-    ) STORED,
-    PRIMARY KEY (key, phrase)
+    ) STORED
 ) WITH (fillfactor = 80);
 
 CREATE INDEX search_phrases_tier_key ON search_phrases (tier DESC, key);

@@ -19,11 +19,11 @@ const headPrefix = "^"
 type analyzedDocument struct {
 	posting uint32
 	terms   map[string]bool
-	phrases map[analysis.Phrase]bool
+	phrases map[string]bool
 }
 
 func analyzeDocument(source document) analyzedDocument {
-	analyzed := analyzedDocument{terms: map[string]bool{}, phrases: map[analysis.Phrase]bool{}}
+	analyzed := analyzedDocument{terms: map[string]bool{}, phrases: map[string]bool{}}
 	brands := source.parseBrands()
 	for _, brand := range brands {
 		analyzed.addText(brand)

@@ -4,10 +4,19 @@ import (
 	"context"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pricehop/internal/search/analysis"
+)
+
+const (
+	// minLookedUpPrefixRunes spares a shorter last word the postings of its many
+	// completions. It is completed from the titles that the other words match.
+	minLookedUpPrefixRunes = 3
+	// suggestCandidateCount is the number of documents from which composeSuggestions takes words.
+	suggestCandidateCount = 25
 )
 
 // listPartialClauses returns the clauses of a query whose last word may be
@@ -17,18 +26,22 @@ func listPartialClauses(ctx context.Context, pool *pgxpool.Pool, query analysis.
 	if err != nil {
 		return nil, false, err
 	}
-	last := clauses[len(clauses)-1]
+	last, lookedUp := clauses[len(clauses)-1], clauses
 	last.isPrefix = true
-	// A query of one word has already found no phrase.
-	if len(clauses) > 1 {
+	switch {
+	case len(clauses) == 1:
+		// The word is known to start no phrase.
+	case utf8.RuneCountInString(last.word) < minLookedUpPrefixRunes:
+		lookedUp = clauses[:len(clauses)-1]
+	default:
 		if err := addFrequentCompletions(ctx, pool, last); err != nil {
 			return nil, false, err
 		}
 	}
-	if !slices.ContainsFunc(clauses, func(clause *clause) bool { return len(clause.readings) == 0 }) {
+	if !slices.ContainsFunc(lookedUp, func(clause *clause) bool { return len(clause.readings) == 0 }) {
 		return clauses, false, nil
 	}
-	if err := correctUnknownWords(ctx, pool, clauses); err != nil {
+	if err := correctUnknownWords(ctx, pool, lookedUp); err != nil {
 		return nil, false, err
 	}
 	if len(last.readings) == 0 {
@@ -81,16 +94,6 @@ func composeSuggestions(ctx context.Context, pool *pgxpool.Pool, clauses []*clau
 		}
 	}
 	return selectDistinct(suggestions), nil
-}
-
-func countMatches(matches []match) int {
-	count := 0
-	for _, match := range matches {
-		if match.factor > 0 {
-			count++
-		}
-	}
-	return count
 }
 
 func formatMatches(matches []match) string {

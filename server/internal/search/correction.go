@@ -52,13 +52,12 @@ func correctRareWords(ctx context.Context, pool *pgxpool.Pool, clauses []*clause
 		if !isRare || analysis.HasDigit(clause.word) || correctedCount == maxCorrectedWords {
 			continue
 		}
-		edits := analysis.ListEdits(clause.word)
-		counts, err := countTerms(ctx, pool, edits)
+		counts, err := countEdits(ctx, pool, clause.word)
 		if err != nil {
 			return err
 		}
 		maps.DeleteFunc(counts, func(_ string, count int) bool { return count < typoRatio*clause.documentCount })
-		clause.readings = append(clause.readings, selectMostFrequent(edits, counts, 1)...)
+		clause.readings = append(clause.readings, selectMostFrequent(counts, 1)...)
 		correctedCount++
 	}
 	return nil
@@ -74,14 +73,25 @@ func listCorrections(ctx context.Context, pool *pgxpool.Pool, word string) ([]re
 	if len(completions) > 0 && analysis.HasDigit(word) {
 		return completions, nil
 	}
-	edits, splits := analysis.ListEdits(word), analysis.ListSplits(word)
-	counts, err := countTerms(ctx, pool, append(slices.Concat(splits...), edits...))
+	counts, err := countEdits(ctx, pool, word)
 	if err != nil {
 		return nil, err
 	}
-	corrections := append(selectMostFrequent(edits, counts, maxCorrections), completions...)
-	if len(corrections) > 0 || len(splits) == 0 {
+	if corrections := append(selectMostFrequent(counts, maxCorrections), completions...); len(corrections) > 0 {
 		return corrections, nil
+	}
+	return findSplit(ctx, pool, word)
+}
+
+// findSplit returns the most frequent reading of word as two terms, if there is one.
+func findSplit(ctx context.Context, pool *pgxpool.Pool, word string) ([]reading, error) {
+	splits := analysis.ListSplits(word)
+	if len(splits) == 0 {
+		return nil, nil
+	}
+	counts, err := countTerms(ctx, pool, slices.Concat(splits...))
+	if err != nil {
+		return nil, err
 	}
 	split := slices.MaxFunc(splits, func(a, b []string) int { return counts.countRarest(a) - counts.countRarest(b) })
 	return keepIndexed([]reading{newReading(correctionFactor, split...)}, counts), nil
@@ -100,20 +110,14 @@ func listCompletions(ctx context.Context, pool *pgxpool.Pool, prefixes []string,
 	if err != nil {
 		return nil, err
 	}
-	return selectMostFrequent(slices.Collect(maps.Keys(counts)), counts, maxCompletions), nil
+	return selectMostFrequent(counts, maxCompletions), nil
 }
 
-// selectMostFrequent returns readings for the most frequent of the indexed terms.
-func selectMostFrequent(terms []string, counts termCounts, limit int) []reading {
-	var indexed []string
-	for _, term := range terms {
-		if counts[term] > 0 {
-			indexed = append(indexed, term)
-		}
-	}
-	slices.SortFunc(indexed, func(a, b string) int { return cmp.Or(counts[b]-counts[a], cmp.Compare(a, b)) })
+// selectMostFrequent returns readings for the most frequent terms of counts.
+func selectMostFrequent(counts termCounts, limit int) []reading {
+	terms := slices.SortedFunc(maps.Keys(counts), func(a, b string) int { return cmp.Or(counts[b]-counts[a], cmp.Compare(a, b)) })
 	var readings []reading
-	for _, term := range indexed[:min(limit, len(indexed))] {
+	for _, term := range terms[:min(limit, len(terms))] {
 		readings = append(readings, newReading(correctionFactor, term))
 	}
 	return readings

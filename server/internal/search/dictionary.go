@@ -22,11 +22,11 @@ func countTerms(ctx context.Context, pool *pgxpool.Pool, terms []string) (termCo
 func countCompletions(ctx context.Context, pool *pgxpool.Pool, prefixes []string, rowLimit int) (termCounts, error) {
 	rows, _ := pool.Query(ctx, `
 		SELECT completion.term, completion.document_count
-		FROM unnest($1::text[]) AS prefix
+		FROM unnest((SELECT $1::text[])) AS prefix
 		CROSS JOIN LATERAL (
 			SELECT term, document_count FROM search_postings
 			WHERE term >= prefix AND term < prefix || chr(1114111)
-			ORDER BY term LIMIT $2
+			ORDER BY term LIMIT (SELECT $2::integer)
 		) completion`, prefixes, rowLimit)
 	return collectTermCounts(rows)
 }

@@ -12,7 +12,7 @@ const (
 	// maxResults is the number of products that a query can reach by paging.
 	maxResults = 200
 	// Candidates are ranked in fixed windows, so a page loads few documents and never repeats another.
-	rankingWindow = 40
+	rankingWindow = 25
 )
 
 // FindProducts returns a page of the ids of the products that match query, most relevant first.

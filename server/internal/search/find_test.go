@@ -51,6 +51,18 @@ func TestFindProductsForgivesOneTypo(t *testing.T) {
 	}
 }
 
+func TestFindProductsForgivesOneTypoInModelNumber(t *testing.T) {
+	pool := createTitles(t, "Sony WH-1000XM5", "Electric Kettle")
+
+	assert.Equal(t, []int64{1}, findProducts(t, pool, "wh1000mx5"))
+}
+
+func TestFindProductsDoesNotForgiveTwoTypos(t *testing.T) {
+	pool := createTitles(t, "Kettle")
+
+	assert.Equal(t, []int64{}, findProducts(t, pool, "ettlex"))
+}
+
 func TestFindProductsDoesNotCorrectIndexedWord(t *testing.T) {
 	pool := createTitles(t, "Table", "Cable")
 

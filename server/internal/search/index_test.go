@@ -31,6 +31,7 @@ func TestUpdateIndexRemovesProductWithoutListedOffer(t *testing.T) {
 	updateIndex(t, pool)
 
 	assert.Equal(t, 0, countRows(t, pool, "search_postings"))
+	assert.Equal(t, 0, countRows(t, pool, "search_words"))
 	assert.Equal(t, 0, countRows(t, pool, "search_phrases"))
 }
 

@@ -39,3 +39,13 @@ func (c *clause) findIn(text analysis.Text) (start, end int, factor float64) {
 	}
 	return 0, 0, 0
 }
+
+func countMatches(matches []match) int {
+	count := 0
+	for _, match := range matches {
+		if match.factor > 0 {
+			count++
+		}
+	}
+	return count
+}

@@ -1,7 +1,6 @@
 package search
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"maps"
@@ -13,7 +12,7 @@ import (
 )
 
 // phraseChanges collects one batch's changes to the document counts in search_phrases.
-type phraseChanges map[analysis.Phrase]int32
+type phraseChanges map[string]int32
 
 func (c phraseChanges) record(before, after analyzedDocument) {
 	for phrase := range before.phrases {
@@ -29,17 +28,17 @@ func (c phraseChanges) record(before, after analyzedDocument) {
 }
 
 func (c phraseChanges) save(ctx context.Context, tx pgx.Tx) error {
-	// In key order, consecutive rows share index pages.
-	phrases := slices.SortedFunc(maps.Keys(c), func(a, b analysis.Phrase) int { return cmp.Compare(a.Key, b.Key) })
-	keys, texts, deltas := make([]string, len(c)), make([]string, len(c)), make([]int32, len(c))
+	// In sorted order, consecutive rows share index pages.
+	phrases := slices.Sorted(maps.Keys(c))
+	keys, deltas := make([]string, len(c)), make([]int32, len(c))
 	for index, phrase := range phrases {
-		keys[index], texts[index], deltas[index] = phrase.Key, phrase.Text, c[phrase]
+		keys[index], deltas[index] = analysis.Parse(phrase).GetKey(), c[phrase]
 	}
 	_, err := tx.Exec(ctx, `
-		INSERT INTO search_phrases (key, phrase, document_count)
+		INSERT INTO search_phrases (phrase, key, document_count)
 		SELECT * FROM unnest($1::text[], $2::text[], $3::integer[])
-		ON CONFLICT (key, phrase) DO UPDATE
-		SET document_count = search_phrases.document_count + excluded.document_count`, keys, texts, deltas)
+		ON CONFLICT (phrase) DO UPDATE
+		SET document_count = search_phrases.document_count + excluded.document_count`, phrases, keys, deltas)
 	if err != nil {
 		return fmt.Errorf("save phrases: %w", err)
 	}

@@ -68,9 +68,16 @@ func (c postingChanges) save(ctx context.Context, tx pgx.Tx) error {
 	}
 
 	counts := make([]int32, len(keys))
+	var addedTerms, removedTerms []string
 	for index, key := range keys {
+		if bitmaps[index] == nil {
+			addedTerms = append(addedTerms, key.term)
+		}
 		if bitmaps[index], counts[index], err = c[key].apply(bitmaps[index]); err != nil {
 			return fmt.Errorf("change postings of block %d: %w", key.block, err)
+		}
+		if counts[index] == 0 {
+			removedTerms = append(removedTerms, key.term)
 		}
 	}
 	_, err = tx.Exec(ctx, `
@@ -88,7 +95,7 @@ func (c postingChanges) save(ctx context.Context, tx pgx.Tx) error {
 	if err != nil {
 		return fmt.Errorf("save postings: %w", err)
 	}
-	return nil
+	return updateWords(ctx, tx, addedTerms, removedTerms)
 }
 
 // apply returns the changed bitmap and its cardinality. stored is nil for a new row.

@@ -45,11 +45,12 @@ func loadCriteria(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) ([
 type termPostings map[string][]*roaring.Bitmap
 
 // loadPostings returns the postings of terms and the number of documents.
+// The subquery around $1 lets PostgreSQL reuse one plan for any number of terms.
 func loadPostings(ctx context.Context, pool *pgxpool.Pool, terms []string) (termPostings, int, error) {
 	rows, _ := pool.Query(ctx, `
 		SELECT term, bitmap, (SELECT max(number) FROM search_documents)
 		FROM search_postings
-		WHERE term = ANY ($1)`, terms)
+		WHERE term = ANY ((SELECT $1::text[])::text[])`, terms)
 	postings := termPostings{}
 	var term string
 	var encoded []byte

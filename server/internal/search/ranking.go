@@ -41,12 +41,16 @@ func scoreDocument(clauses []*clause, document document) result {
 		findMatches(clauses, brand, false, brandMatches)
 	}
 	best := result{document: document, matches: brandMatches}
-	for index, text := range document.titles {
-		title := newParsedTitle(analysis.Parse(text), document.languages[index], brands)
-		matches := slices.Clone(brandMatches)
-		findMatches(clauses, title.Text, true, matches)
-		if score := scoreTitle(clauses, matches, title); score > best.score {
-			best.score, best.matches = score, matches
+	matches := make([]match, len(clauses))
+	for index, source := range document.titles {
+		text := analysis.Parse(source)
+		copy(matches, brandMatches)
+		findMatches(clauses, text, true, matches)
+		if countMatches(matches) == 0 {
+			continue
+		}
+		if score := scoreTitle(clauses, matches, newParsedTitle(text, document.languages[index], brands)); score > best.score {
+			best.score, best.matches = score, slices.Clone(matches)
 		}
 	}
 	return best

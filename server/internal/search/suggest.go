@@ -15,8 +15,6 @@ import (
 const (
 	minSuggestRunes = 2
 	maxSuggestions  = 8
-	// suggestCandidateCount is the number of documents from which composeSuggestions takes words.
-	suggestCandidateCount = 16
 )
 
 // Suggest returns up to 8 distinct completions of query, each of which matches a product.
@@ -44,12 +42,14 @@ func Suggest(ctx context.Context, pool *pgxpool.Pool, query string) ([]string, e
 }
 
 // findPhrases returns the most frequent phrases whose key starts with prefix.
+// The subqueries hide prefix from the planner, which would underestimate its rows and sort them all.
 func findPhrases(ctx context.Context, pool *pgxpool.Pool, prefix string) ([]string, error) {
 	rows, _ := pool.Query(ctx, `
 		SELECT phrase
 		FROM (
 			SELECT key, phrase, document_count FROM search_phrases
-			WHERE tier = ANY ('{9,8,7,6,5,4,3,2,1}') AND key >= $1 AND key < $1 || chr(1114111)
+			WHERE tier = ANY ('{9,8,7,6,5,4,3,2,1}')
+				AND key >= (SELECT $1::text) AND key < (SELECT $1 || chr(1114111))
 			ORDER BY tier DESC, key
 			LIMIT 40
 		) frequent

@@ -70,8 +70,14 @@ func TestSuggestCompletesWordsThatAreApartInTheTitle(t *testing.T) {
 }
 
 func TestSuggestCompletesToRareWordOfTheMatchingProduct(t *testing.T) {
-	frequentWords := "cab, cable, cage, cake, camera, can, cap, car"
+	frequentWords := "casa, cascade, case, cash, casino, cask, cast, casual"
 	pool := createTitles(t, frequentWords, frequentWords, "Sony Portable Cassette Player")
+
+	assert.Equal(t, []string{"sony cassette"}, suggestQueries(t, pool, "sony cas"))
+}
+
+func TestSuggestCompletesOneLetterAfterAnotherWord(t *testing.T) {
+	pool := createTitles(t, "Sony Portable Cassette Player", "Canon Camera")
 
 	assert.Equal(t, []string{"sony cassette"}, suggestQueries(t, pool, "sony c"))
 }

@@ -12,13 +12,6 @@ const (
 	maxPhraseStart = 6
 )
 
-// Phrase is a short span of a title that can be offered as a completion.
-type Phrase struct {
-	// Key is compared with the key of the typed text.
-	Key  string
-	Text string
-}
-
 // compound is a span without spaces.
 type compound struct {
 	start, end int
@@ -27,13 +20,13 @@ type compound struct {
 	isQuantity bool
 }
 
-// ListPhrases returns the phrases of t, with duplicates: words, compounds, pairs of them,
+// ListPhrases returns the completions that t offers, with duplicates: words, compounds, pairs of them,
 // and triples that start the title or have a stop word in the middle ("machine à café").
-func (t Text) ListPhrases() []Phrase {
-	var phrases []Phrase
+func (t Text) ListPhrases() []string {
+	var phrases []string
 	addPhrase := func(start, end int) {
 		if text := t.Format(start, end); utf8.RuneCountInString(text) <= maxPhraseRunes {
-			phrases = append(phrases, Phrase{Key: t.getSpanKey(start, end), Text: text})
+			phrases = append(phrases, text)
 		}
 	}
 	compounds := t.listCompounds()
@@ -94,21 +87,14 @@ func (t Text) listPhraseEnds(compounds []compound, index int) []int {
 	return ends
 }
 
-// GetKey returns the phrase key of the whole text.
+// GetKey returns the form in which a query is compared with a phrase. It has
+// no space beside a digit, where people vary the separator.
 func (t Text) GetKey() string {
-	return t.getSpanKey(0, t.Len())
-}
-
-// getSpanKey joins words with spaces, except beside a digit, where people vary the separator.
-func (t Text) getSpanKey(start, end int) string {
-	if end-start == 1 {
-		return t.Word(start)
-	}
 	var key strings.Builder
-	for index := start; index < end; index++ {
+	for index := range t.Len() {
 		previous, _ := utf8.DecodeLastRuneInString(key.String())
 		next, _ := utf8.DecodeRuneInString(t.Word(index))
-		if index > start && !unicode.IsDigit(previous) && !unicode.IsDigit(next) {
+		if index > 0 && !unicode.IsDigit(previous) && !unicode.IsDigit(next) {
 			key.WriteByte(' ')
 		}
 		key.WriteString(t.Word(index))

@@ -9,11 +9,7 @@ import (
 )
 
 func listPhraseTexts(title string) []string {
-	var texts []string
-	for _, phrase := range analysis.Parse(title).ListPhrases() {
-		texts = append(texts, phrase.Text)
-	}
-	return texts
+	return analysis.Parse(title).ListPhrases()
 }
 
 func TestPhraseHasStopWordOnlyInTheMiddle(t *testing.T) {

@@ -39,19 +39,28 @@ func newWordSet(lists ...string) map[string]bool {
 	return words
 }
 
+// foldedStopWords spares most words the comparison with accents.
+var foldedStopWords = func() map[string]bool {
+	folded := map[string]bool{}
+	for _, words := range []map[string]bool{qualifierWords, otherStopWords} {
+		for word := range words {
+			folded[Parse(word).Word(0)] = true
+		}
+	}
+	return folded
+}()
+
 // IsQualifier reports whether the word at index introduces an accessory or a purpose.
 func (t Text) IsQualifier(index int) bool {
-	return len(t.Word(index)) <= maxStopWordBytes && qualifierWords[t.Format(index, index+1)]
+	return foldedStopWords[t.Word(index)] && qualifierWords[t.Format(index, index+1)]
 }
 
 // IsStopWord reports whether the word at index has no meaning of its own. Accents
 // count here, so the French "thé" is no stop word.
 func (t Text) IsStopWord(index int) bool {
-	if len(t.Word(index)) > maxStopWordBytes {
+	if !foldedStopWords[t.Word(index)] {
 		return false
 	}
 	word := t.Format(index, index+1)
 	return qualifierWords[word] || otherStopWords[word]
 }
-
-const maxStopWordBytes = len("without")

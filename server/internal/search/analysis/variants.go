@@ -2,10 +2,7 @@ package analysis
 
 import (
 	"regexp"
-	"slices"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 )
 
 // numberEndings pairs singular and plural endings. The language of a query is
@@ -36,50 +33,6 @@ func ListInflections(word string) []string {
 		}
 	}
 	return forms
-}
-
-const (
-	minEditRunes = 3
-	maxEditRunes = 30
-)
-
-// ListEdits returns the strings that differ from word by one deletion, insertion,
-// substitution or transposition, sorted.
-func ListEdits(word string) []string {
-	if count := utf8.RuneCountInString(word); count < minEditRunes || count > maxEditRunes {
-		return nil
-	}
-	alphabet := strings.Split(selectAlphabet(word), "")
-	var edits []string
-	for _, letter := range alphabet {
-		edits = append(edits, word+letter)
-	}
-	for offset, character := range word {
-		head, tail := word[:offset], word[offset+utf8.RuneLen(character):]
-		edits = append(edits, head+tail)
-		if next, size := utf8.DecodeRuneInString(tail); size > 0 {
-			edits = append(edits, head+string(next)+string(character)+tail[size:])
-		}
-		for _, letter := range alphabet {
-			edits = append(edits, head+letter+tail, head+letter+word[offset:])
-		}
-	}
-	slices.Sort(edits)
-	return slices.DeleteFunc(slices.Compact(edits), func(edit string) bool { return edit == word })
-}
-
-func selectAlphabet(word string) string {
-	first, _ := utf8.DecodeRuneInString(word)
-	switch {
-	case unicode.Is(unicode.Greek, first):
-		return "αβγδεζηθικλμνξοπρστυφχψω"
-	case unicode.Is(unicode.Cyrillic, first):
-		return "абвгдежзиклмнопрстуфхцчшщъыьэюяєіјљњћџђ"
-	case HasDigit(word):
-		return "abcdefghijklmnopqrstuvwxyz0123456789"
-	default:
-		return "abcdefghijklmnopqrstuvwxyz"
-	}
 }
 
 const minSplitRunes = 2
