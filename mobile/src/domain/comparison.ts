@@ -72,9 +72,7 @@ function compareInMode(
   priceMode: PriceMode,
 ): Comparison {
   const availableOffers = listing.offers.filter((offer) => offer.available);
-  const visibleOffers = availableOffers.filter((offer) =>
-    context.visibleStores.some((store) => store.id === offer.storeId),
-  );
+  const visibleOffers = availableOffers.filter(({ storeId }) => isStoreVisible(storeId, context));
   const conversion = selectConversion(
     visibleOffers.map((offer) => offer.currency),
     context,
@@ -102,6 +100,10 @@ function compareInMode(
     isExpired: getEarliestExpiry(visibleOffers) <= context.now,
     isOnlyInHiddenStores: visibleOffers.length === 0 && availableOffers.length > 0,
   };
+}
+
+export function isStoreVisible(storeId: string, { visibleStores }: PricingContext): boolean {
+  return visibleStores.some(({ id }) => id === storeId);
 }
 
 /** Without rates, prices that share one currency are still comparable in that currency. */

@@ -1,5 +1,5 @@
 import type { PriceSeries } from './catalog';
-import { selectConversion, type PricingContext } from './comparison';
+import { isStoreVisible, selectConversion, type PricingContext } from './comparison';
 import { compareAmounts, convertMoney } from './conversion';
 import type { Conversion } from './priceRows';
 import { DAY_MS } from './time';
@@ -36,9 +36,7 @@ export function summarizeHistory(
   periodDays: HistoryPeriodDays,
   context: PricingContext,
 ): HistoryResult {
-  const visibleSeries = allSeries.filter(({ storeId }) =>
-    context.visibleStores.some((store) => store.id === storeId),
-  );
+  const visibleSeries = allSeries.filter(({ storeId }) => isStoreVisible(storeId, context));
   const conversion = selectConversion(
     visibleSeries.map(({ currency }) => currency),
     context,

@@ -4,7 +4,7 @@ import { assertProperty, createContextArbitrary, listingArbitrary } from '../../
 import { buildContext, buildListing, buildOffer, buildStores, NOW } from '../../test/builders';
 import type { Listing, Offer } from './catalog';
 import { compareOffers, type Comparison, type PricingContext } from './comparison';
-import { computePriceChange, createSnapshot, expandSnapshot } from './snapshot';
+import { computePriceChange, createSnapshot, expandSnapshot, listStorePrices } from './snapshot';
 
 function buildSnapshot(listing: Listing) {
   return createSnapshot({ listing, receivedAt: NOW });
@@ -17,17 +17,17 @@ describe('createSnapshot', () => {
       buildOffer('fr', 900, { available: false }),
     ]);
 
-    expect(buildSnapshot(listing).prices).toEqual([
+    expect(buildSnapshot(listing).offers).toEqual([
       ['de', 1000, 'EUR', 1_799_820_000, { AT: 499 }],
     ]);
   });
 
-  it('truncates every title to 90 characters', () => {
+  it('truncates every title to 80 characters', () => {
     const listing = buildListing([], { title: 'a'.repeat(200), titles: { de: 'b'.repeat(200) } });
 
     expect(buildSnapshot(listing).product).toMatchObject({
-      title: `${'a'.repeat(89)}…`,
-      titles: { de: `${'b'.repeat(89)}…` },
+      title: `${'a'.repeat(79)}…`,
+      titles: { de: `${'b'.repeat(79)}…` },
     });
   });
 });
@@ -67,7 +67,7 @@ describe('computePriceChange', () => {
   const savedOffers = [buildOffer('de', 10_000), buildOffer('fr', 9000)];
 
   function computeChangeTo(offers: Offer[], overrides: Partial<PricingContext> = {}) {
-    const { prices } = buildSnapshot(buildListing(savedOffers));
+    const prices = listStorePrices(buildSnapshot(buildListing(savedOffers)));
     return computePriceChange(prices, buildSnapshot(buildListing(offers)), buildContext(overrides));
   }
 
@@ -117,7 +117,7 @@ describe('computePriceChange', () => {
         (listing, context) => {
           const snapshot = buildSnapshot(listing);
 
-          expect(computePriceChange(snapshot.prices, snapshot, context)).toBeNull();
+          expect(computePriceChange(listStorePrices(snapshot), snapshot, context)).toBeNull();
         },
       ),
     );

@@ -2,18 +2,19 @@ import mapValues from 'lodash/mapValues';
 import truncate from 'lodash/truncate';
 
 import type { ComparableOffer, Money, Product, ReceivedListing } from './catalog';
-import { compareOffers, type PricingContext } from './comparison';
-import { subtractTotals } from './priceRows';
+import { isStoreVisible, selectConversion, type PricingContext } from './comparison';
+import { convertMoney, roundHalfUp } from './conversion';
 import { SECOND_MS } from './time';
 
 /** Two lines of a list row; the full title returns with the next response. */
-const MAX_TITLE_LENGTH = 90;
+const MAX_TITLE_LENGTH = 80;
 
-/** An available offer. A tuple, because 1,500 snapshots must fit in Android's storage limit. */
-export type CompactPrice = [
-  storeId: string,
-  price: number,
-  currency: string,
+// Prices are tuples, because the field names would double the size of 1,500 stored records.
+export type StorePrice = [storeId: string, price: number, currency: string];
+
+/** An available offer. */
+export type CompactOffer = [
+  ...StorePrice,
   validUntilSeconds: number,
   shipping: Record<string, number>,
 ];
@@ -21,7 +22,7 @@ export type CompactPrice = [
 /** Enough of a listing to render and compare it offline, without offer URLs. */
 export interface Snapshot {
   product: Product;
-  prices: CompactPrice[];
+  offers: CompactOffer[];
   receivedAt: number;
 }
 
@@ -33,13 +34,17 @@ export function createSnapshot({ listing, receivedAt }: ReceivedListing): Snapsh
       title: truncateTitle(product.title),
       titles: mapValues(product.titles, truncateTitle),
     },
-    prices: offers.filter((offer) => offer.available).map(compactOffer),
+    offers: offers.filter((offer) => offer.available).map(compactOffer),
     receivedAt,
   };
 }
 
-export function expandSnapshot({ product, prices, receivedAt }: Snapshot): ReceivedListing {
-  return { listing: { product, offers: prices.map(expandPrice) }, receivedAt };
+export function expandSnapshot({ product, offers, receivedAt }: Snapshot): ReceivedListing {
+  return { listing: { product, offers: offers.map(expandOffer) }, receivedAt };
+}
+
+export function listStorePrices({ offers }: Snapshot): StorePrice[] {
+  return offers.map(([storeId, price, currency]) => [storeId, price, currency]);
 }
 
 /**
@@ -47,34 +52,43 @@ export function expandSnapshot({ product, prices, receivedAt }: Snapshot): Recei
  * Both sides use today's rates and visible stores, so a change of either is no price change.
  */
 export function computePriceChange(
-  savedPrices: CompactPrice[],
+  savedPrices: StorePrice[],
   snapshot: Snapshot,
   context: PricingContext,
 ): Money | null {
-  const [savedBest, currentBest] = [savedPrices, snapshot.prices].map(
-    (prices) =>
-      compareOffers(
-        { product: snapshot.product, offers: prices.map(expandPrice) },
-        { ...context, priceMode: 'store' },
-      ).best,
-  );
-  if (!savedBest || savedBest.total.currency !== currentBest?.total.currency) return null;
+  const savedBest = findBestStorePrice(savedPrices, context);
+  const currentBest = findBestStorePrice(listStorePrices(snapshot), context);
+  if (!savedBest || savedBest.currency !== currentBest?.currency) return null;
 
-  const change = subtractTotals(currentBest, savedBest);
-  return change.amount === 0 ? null : change;
+  const amount = currentBest.amount - savedBest.amount;
+  return amount === 0 ? null : { amount, currency: savedBest.currency };
+}
+
+function findBestStorePrice(prices: StorePrice[], context: PricingContext): Money | null {
+  const visiblePrices = prices
+    .filter(([storeId]) => isStoreVisible(storeId, context))
+    .map(([, amount, currency]) => ({ amount, currency }));
+  const { rates, currency } = selectConversion(
+    visiblePrices.map((price) => price.currency),
+    context,
+  );
+  const amounts = visiblePrices
+    .filter((price) => price.currency in rates)
+    .flatMap((price) => convertMoney(price, currency, rates) ?? []);
+  return amounts.length > 0 ? { amount: roundHalfUp(Math.min(...amounts)), currency } : null;
 }
 
 function truncateTitle(title: string): string {
   return truncate(title, { length: MAX_TITLE_LENGTH, omission: '…' });
 }
 
-function compactOffer(offer: ComparableOffer): CompactPrice {
+function compactOffer(offer: ComparableOffer): CompactOffer {
   const validUntilSeconds = Math.floor(Date.parse(offer.validUntil) / SECOND_MS);
   return [offer.storeId, offer.price, offer.currency, validUntilSeconds, offer.shipping ?? {}];
 }
 
-function expandPrice(compactPrice: CompactPrice): ComparableOffer {
-  const [storeId, price, currency, validUntilSeconds, shipping] = compactPrice;
+function expandOffer(offer: CompactOffer): ComparableOffer {
+  const [storeId, price, currency, validUntilSeconds, shipping] = offer;
   const validUntil = new Date(validUntilSeconds * SECOND_MS).toISOString();
   return { storeId, price, currency, available: true, validUntil, shipping };
 }

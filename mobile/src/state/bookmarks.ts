@@ -1,28 +1,22 @@
 import { useStore } from 'zustand';
 
 import type { ReceivedListing } from '../domain/catalog';
-import type { CompactPrice } from '../domain/snapshot';
+import { createSnapshot, listStorePrices } from '../domain/snapshot';
 import { putRecord, updateRecords, type Collection } from './collection';
 import { getNextId } from './recencyList';
 import type { Bookmark } from './recordSchemas';
-import { createStoredSnapshot } from './snapshots';
 import { useUserData } from './userData';
 
 export function addBookmark(bookmarks: Collection<Bookmark>, received: ReceivedListing): void {
-  const snapshot = createStoredSnapshot(received);
+  const snapshot = createSnapshot(received);
   const productId = snapshot.product.id;
   putRecord(bookmarks, productId, {
     id: getNextId(bookmarks),
     productId,
     createdAt: new Date().toISOString(),
-    savedPrices: snapshot.prices.map(omitExpiryAndShipping),
+    savedPrices: listStorePrices(snapshot),
     snapshot,
   });
-}
-
-/** A price change compares store prices only, so the other fields would be wasted storage. */
-function omitExpiryAndShipping([storeId, price, currency]: CompactPrice): CompactPrice {
-  return [storeId, price, currency, 0, {}];
 }
 
 /** Follows a product whose id changed because its feed row gained a GTIN. */

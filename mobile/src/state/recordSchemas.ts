@@ -9,25 +9,24 @@ import {
   THEME_PREFERENCES,
   type Settings,
 } from '../domain/settings';
-import type { CompactPrice, Snapshot } from '../domain/snapshot';
+import type { Snapshot } from '../domain/snapshot';
+import { SECOND_MS } from '../domain/time';
 import { currencySchema, productSchema, type Schema } from '../services/catalogSchemas';
 
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const epochSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(Date.UTC(9999)));
 
-const pricesSchema: Schema<CompactPrice[]> = v.array(
-  v.tuple([
-    v.string(),
-    v.number(),
-    currencySchema,
-    v.pipe(v.number(), v.minValue(0), v.maxValue(Date.UTC(9999) / 1000)),
-    v.record(v.string(), v.number()),
-  ]),
-);
+const storePriceSchema = v.tuple([v.string(), v.number(), currencySchema]);
+
+const compactOfferSchema = v.tuple([
+  ...storePriceSchema.items,
+  v.pipe(v.number(), v.minValue(0), v.maxValue(Date.UTC(9999) / SECOND_MS)),
+  v.record(v.string(), v.number()),
+]);
 
 const snapshotSchema: Schema<Snapshot> = v.object({
   product: productSchema,
-  prices: pricesSchema,
+  offers: v.array(compactOfferSchema),
   receivedAt: epochSchema,
 });
 
@@ -49,7 +48,7 @@ export const bookmarkSchema = v.object({
   productId: v.string(),
   createdAt: timestampSchema,
   /** The prices at `createdAt`, from which the best price at that time is derived. */
-  savedPrices: pricesSchema,
+  savedPrices: v.array(storePriceSchema),
   snapshot: snapshotSchema,
 });
 

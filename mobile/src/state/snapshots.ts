@@ -9,13 +9,6 @@ import { createSnapshot, type Snapshot } from '../domain/snapshot';
 import { updateRecords, type Collection } from './collection';
 import type { UserData } from './userData';
 
-/** Omits the fallback title when there is an English one, which is shown in its stead. */
-export function createStoredSnapshot(received: ReceivedListing): Snapshot {
-  const snapshot = createSnapshot(received);
-  const { product } = snapshot;
-  return product.titles.en ? { ...snapshot, product: { ...product, title: '' } } : snapshot;
-}
-
 /** Copies newer prices into the bookmarks and scans of the received products. */
 export function refreshSnapshots(userData: UserData, listings: ReceivedListing[]): void {
   refreshCollection(userData.bookmarks, listings, ({ listing }) => listing.product.id);
@@ -42,7 +35,7 @@ function refreshCollection<T extends { snapshot: Snapshot | null }>(
     const key = getKey(received);
     const record = collection.getState().get(key);
     if (!record || !isNewer(received, record.snapshot)) return [];
-    return [{ key, record: { ...record, snapshot: createStoredSnapshot(received) } }];
+    return [{ key, record: { ...record, snapshot: createSnapshot(received) } }];
   });
   if (changes.length === 0) return;
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import type { Offer } from '../../domain/catalog';
+import { isStoreVisible } from '../../domain/comparison';
 import { useLocale } from '../../i18n/useLocale';
 import { useMarket } from '../../queries/MarketProvider';
 import { spacing } from '../../theme/geometry';
@@ -14,9 +15,10 @@ interface ProductFooterProps {
 
 export function ProductFooter({ offers, isDelivered }: ProductFooterProps): ReactElement {
   const { t, formatAge, formatCalendarDate } = useLocale();
-  const { rates, visibleStores, now } = useMarket().pricing;
+  const { pricing } = useMarket();
+  const { rates, now } = pricing;
   const checkTimes = offers
-    .filter(({ available, storeId }) => available && visibleStores.some(({ id }) => id === storeId))
+    .filter(({ available, storeId }) => available && isStoreVisible(storeId, pricing))
     .map(({ fetchedAt }) => Date.parse(fetchedAt));
 
   const lines = [
