@@ -74,6 +74,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withoutDataExtraction',
+    './plugins/withStorageLimit',
   ],
 };
 
