@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ProductReference, ReceivedListing } from '../domain/catalog';
 import { compareOffers } from '../domain/comparison';
-import { useLocale } from '../i18n/useLocale';
 import { useOpenProduct } from '../navigation/useOpenProduct';
 import { useMarket } from '../queries/MarketProvider';
 import { spacing } from '../theme/geometry';
@@ -15,6 +14,7 @@ import { IconNote, type Note } from './IconNote';
 import { ProductImage } from './ProductImage';
 import { ROW_IMAGE_SIZE, RowFrame } from './RowFrame';
 import { usePriceSummary } from './usePriceSummary';
+import { useProductTitle } from './useProductTitle';
 
 interface ProductRowProps {
   received: ReceivedListing;
@@ -25,13 +25,12 @@ interface ProductRowProps {
 }
 
 export function ProductRow({ received, reference, note, onDelete }: ProductRowProps): ReactElement {
-  const { getTitle } = useLocale();
   const { pricing } = useMarket();
   const openProduct = useOpenProduct();
   const { listing } = received;
   const comparison = useMemo(() => compareOffers(listing, pricing), [listing, pricing]);
   const { lead, badgePercent, caption, accessibilityLabel } = usePriceSummary(comparison);
-  const title = getTitle(listing.product);
+  const title = useProductTitle(listing.product);
 
   return (
     <RowFrame

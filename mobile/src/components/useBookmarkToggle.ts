@@ -5,6 +5,7 @@ import { addBookmark, useIsBookmarked } from '../state/bookmarks';
 import { deleteRecord, putRecord } from '../state/collection';
 import { useUserData } from '../state/userData';
 import type { Action } from './ActionButton';
+import { useProductTitle } from './useProductTitle';
 import { useToast } from './useToast';
 
 interface BookmarkToggle extends Required<Action> {
@@ -12,11 +13,12 @@ interface BookmarkToggle extends Required<Action> {
 }
 
 export function useBookmarkToggle(received: ReceivedListing): BookmarkToggle {
-  const { t, getTitle } = useLocale();
+  const { t } = useLocale();
   const { haptics } = useServices();
   const { bookmarks } = useUserData();
   const removeBookmark = useRemoveBookmark();
   const { product } = received.listing;
+  const title = useProductTitle(product);
   const isBookmarked = useIsBookmarked(product.id);
 
   function toggleBookmark(): void {
@@ -31,7 +33,7 @@ export function useBookmarkToggle(received: ReceivedListing): BookmarkToggle {
   return {
     isBookmarked,
     icon: isBookmarked ? 'bookmark' : 'bookmark-outline',
-    label: t(isBookmarked ? 'bookmark.remove' : 'bookmark.add', { title: getTitle(product) }),
+    label: t(isBookmarked ? 'bookmark.remove' : 'bookmark.add', { title }),
     onPress: toggleBookmark,
   };
 }

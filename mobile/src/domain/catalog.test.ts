@@ -5,15 +5,21 @@ describe('getProductTitle', () => {
   const product = buildProduct({ title: 'Czajnik', titles: { de: 'Wasserkocher', en: 'Kettle' } });
 
   it('prefers the selected language', () => {
-    expect(getProductTitle(product, 'de')).toBe('Wasserkocher');
+    expect(getProductTitle(product, 'de', 'PL')).toBe('Wasserkocher');
   });
 
   it('falls back to English', () => {
-    expect(getProductTitle(product, 'fr')).toBe('Kettle');
+    expect(getProductTitle(product, 'fr', 'DE')).toBe('Kettle');
   });
 
-  it('falls back to the default title without an English one', () => {
-    expect(getProductTitle({ ...product, titles: {} }, 'fr')).toBe('Czajnik');
+  it('falls back to the language of the home market without an English title', () => {
+    const titles = { pl: 'Czajnik', sv: 'Vattenkokare' };
+
+    expect(getProductTitle({ ...product, titles }, 'fr', 'SE')).toBe('Vattenkokare');
+  });
+
+  it('falls back to the default title last', () => {
+    expect(getProductTitle({ ...product, titles: {} }, 'fr', 'DE')).toBe('Czajnik');
   });
 });
 

@@ -1,3 +1,4 @@
+import { COUNTRY_LANGUAGES } from './countries';
 import type { components } from './schema.generated';
 
 type Schemas = components['schemas'];
@@ -42,6 +43,12 @@ export function isReferencedProduct(product: Product, reference: ProductReferenc
     : product.id === reference.productId;
 }
 
-export function getProductTitle(product: Product, language: string): string {
-  return product.titles[language] ?? product.titles.en ?? product.title;
+/** Prefers `language`, then English, then the language of the home market. */
+export function getProductTitle(
+  { titles, title }: Product,
+  language: string,
+  homeCountryCode: string,
+): string {
+  const homeLanguage = COUNTRY_LANGUAGES[homeCountryCode] ?? language;
+  return titles[language] ?? titles.en ?? titles[homeLanguage] ?? title;
 }

@@ -49,6 +49,24 @@ export const COUNTRY_CURRENCIES = {
   XK: 'EUR',
 } as const;
 
+/** The main language, as an ISO 639-1 code, of the countries that are likely to have a store. */
+export const COUNTRY_LANGUAGES: Partial<Record<string, string>> = {
+  AT: 'de',
+  BE: 'nl',
+  CH: 'de',
+  CZ: 'cs',
+  DE: 'de',
+  DK: 'da',
+  ES: 'es',
+  FI: 'fi',
+  FR: 'fr',
+  IT: 'it',
+  NL: 'nl',
+  PL: 'pl',
+  PT: 'pt',
+  SE: 'sv',
+};
+
 export type CountryCode = keyof typeof COUNTRY_CURRENCIES;
 
 export function isKnownCountry(countryCode: string): countryCode is CountryCode {

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
 import { useTranslation } from 'react-i18next';
 
-import { getProductTitle, type Product } from '../domain/catalog';
 import { isKnownCountry } from '../domain/countries';
 import { createDateFormat, type DateFormat } from './dateFormat';
 import { createNumberFormat, type NumberFormat } from './numberFormat';
@@ -13,7 +12,6 @@ export interface Locale extends NumberFormat, DateFormat {
   /** Falls back to the code for a country outside Europe. */
   getCountryName(countryCode: string, form?: 'name' | 'in' | 'to'): string;
   getCategoryName(categoryId: string): string;
-  getTitle(product: Product): string;
   sortByCountryName<T extends { countryCode: string }>(items: T[]): T[];
 }
 
@@ -38,7 +36,6 @@ function createLocale(language: string, t: TFunction): Locale {
     getCountryName,
     getCategoryName: (categoryId) =>
       t(`categories.${categoryId}`, { defaultValue: t('categories.other') }),
-    getTitle: (product) => getProductTitle(product, language),
     sortByCountryName: (items) =>
       [...items].sort((first, second) =>
         collator.compare(getCountryName(first.countryCode), getCountryName(second.countryCode)),

@@ -10,6 +10,7 @@ import { IconNote } from '../../components/IconNote';
 import { ProductImage } from '../../components/ProductImage';
 import { SpringPressable } from '../../components/SpringPressable';
 import { usePriceSummary } from '../../components/usePriceSummary';
+import { useProductTitle } from '../../components/useProductTitle';
 import type { RankedDeal } from '../../domain/dealRanking';
 import { useLocale } from '../../i18n/useLocale';
 import { useOpenProduct } from '../../navigation/useOpenProduct';
@@ -23,11 +24,11 @@ interface DealCardProps {
 }
 
 export const DealCard = memo(function DealCard({ deal, receivedAt }: DealCardProps): ReactElement {
-  const { t, getTitle, getCountryName, formatPercent } = useLocale();
+  const { t, getCountryName, formatPercent } = useLocale();
   const openProduct = useOpenProduct();
   const { listing, comparison, drop } = deal;
   const { lead, badgePercent, caption, accessibilityLabel } = usePriceSummary(comparison);
-  const title = getTitle(listing.product);
+  const title = useProductTitle(listing.product);
   const dropText =
     drop &&
     !comparison.isExpired &&

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SquareButton } from '../../components/SquareButton';
 import { StackHeader } from '../../components/StackHeader';
 import { useBookmarkToggle } from '../../components/useBookmarkToggle';
+import { useProductTitle } from '../../components/useProductTitle';
 import { useToast } from '../../components/useToast';
 import type { ReceivedListing } from '../../domain/catalog';
 import type { PricedRow } from '../../domain/priceRows';
@@ -16,11 +17,11 @@ interface ProductHeaderProps {
 }
 
 export function ProductHeader({ received, leadRow, showsTitle }: ProductHeaderProps): ReactElement {
-  const { t, getTitle, formatMoney, getCountryName } = useLocale();
+  const { t, formatMoney, getCountryName } = useLocale();
   const { links } = useServices();
   const showToast = useToast();
   const { isBookmarked, ...bookmarkAction } = useBookmarkToggle(received);
-  const title = getTitle(received.listing.product);
+  const title = useProductTitle(received.listing.product);
 
   /** Quotes the store's own price, which is what the recipient finds behind the link. */
   function createShareMessage(): string {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconNote } from '../../components/IconNote';
 import { ProductImage } from '../../components/ProductImage';
+import { useProductTitle } from '../../components/useProductTitle';
 import type { Product } from '../../domain/catalog';
 import { useLocale } from '../../i18n/useLocale';
 import { radii } from '../../theme/geometry';
@@ -12,7 +13,8 @@ export const HERO_IMAGE_SIZE = 104;
 const COLLAPSED_TITLE_LINES = 3;
 
 export function ProductHeading({ product }: { product: Product }): ReactElement {
-  const { t, getTitle, getCategoryName } = useLocale();
+  const { t, getCategoryName } = useLocale();
+  const title = useProductTitle(product);
   const [isTitleExpanded, setIsTitleExpanded] = useState(false);
   const { barcode } = product;
   return (
@@ -26,9 +28,10 @@ export function ProductHeading({ product }: { product: Product }): ReactElement 
           role="heading"
           variant="productTitle"
           numberOfLines={isTitleExpanded ? undefined : COLLAPSED_TITLE_LINES}
+          suppressHighlighting
           onPress={() => setIsTitleExpanded(!isTitleExpanded)}
         >
-          {getTitle(product)}
+          {title}
         </AppText>
         {barcode !== null && (
           <View accessible aria-label={t('product.barcodeLabel', { barcode })}>
