@@ -1,4 +1,4 @@
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import maxBy from 'lodash/maxBy';
 
 import {
@@ -12,7 +12,7 @@ import { refreshSnapshots } from '../state/snapshots';
 import type { UserData } from '../state/userData';
 import { queryKeys } from './queryKeys';
 import { subscribeToResponses } from './responseEvents';
-import type { ReceivedSearchPage } from './useSearch';
+import type { SearchResults } from './useSearch';
 
 /** Bookmarks and scans get their prices from responses that the app loads anyway. */
 export function syncSnapshots(queryClient: QueryClient, userData: UserData): void {
@@ -45,7 +45,7 @@ function extractListings({ queryKey, state }: Query): ReceivedListing[] {
     case 'deals':
       return (data as DealList).items.map((listing) => ({ listing, receivedAt: dataUpdatedAt }));
     case 'search':
-      return (data as InfiniteData<ReceivedSearchPage>).pages.flatMap((page) => page.items);
+      return (data as SearchResults).pages.flatMap((page) => page.items);
     default:
       return [];
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -15,14 +16,16 @@ import { queryKeys } from './queryKeys';
 
 const SUGGESTION_LIFETIME_MS = 5 * MINUTE_MS;
 
-export interface ReceivedSearchPage {
+interface ReceivedSearchPage {
   items: ReceivedListing[];
   nextPage: number | null;
 }
 
-type SearchResults = InfiniteData<ReceivedSearchPage>;
+export type SearchResults = InfiniteData<ReceivedSearchPage>;
 
+/** A hidden screen keeps its results, and refetches stale ones when it is focused again. */
 export function useSearchResults(query: string): UseInfiniteQueryResult<SearchResults> {
+  const isFocused = useIsFocused();
   const { catalogApi } = useServices();
   return useInfiniteQuery({
     queryKey: queryKeys.search(query),
@@ -31,6 +34,7 @@ export function useSearchResults(query: string): UseInfiniteQueryResult<SearchRe
       const receivedAt = Date.now();
       return { items: items.map((listing) => ({ listing, receivedAt })), nextPage };
     },
+    enabled: isFocused,
     initialPageParam: 1,
     getNextPageParam: (lastPage) => lastPage.nextPage,
     ...createOfferFreshness(listResultOffers),

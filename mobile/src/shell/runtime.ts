@@ -5,6 +5,7 @@ import type { i18n } from 'i18next';
 import { createI18n } from '../i18n/i18n';
 import { syncSnapshots } from '../queries/cachedListings';
 import { persistQueryCache } from '../queries/cachePersistence';
+import { syncLists } from '../queries/listUpdates';
 import { createQueryClient } from '../queries/queryClient';
 import type { Services } from '../services/services';
 import { getSettings } from '../state/settings';
@@ -27,6 +28,7 @@ export async function createRuntime({ storage, system }: Services): Promise<Runt
     loadAsync(fontAssets).catch((error: unknown) => console.warn('Loading fonts failed', error)),
   ]);
   syncSnapshots(queryClient, userData);
+  syncLists(queryClient);
 
   const i18n = await createI18n(getSettings(userData).language);
   userData.settings.subscribe(() => {

@@ -6,8 +6,15 @@ import { advanceTime, skipTime } from '../clock';
 import { goOffline, goOnline, suspendApp } from '../deviceEvents';
 import { renderApp, restartApp } from '../renderApp';
 import { listPriceRows, listProductLabels, listProductTitles } from '../screenQueries';
-import { createServices, listToastMessages } from '../testServices';
-import { openProduct, openTab, pullToRefresh, scanBarcode } from '../userActions';
+import { createServices, listToastMessages, type TestServices } from '../testServices';
+import {
+  openProduct,
+  openTab,
+  pressButton,
+  pullToRefresh,
+  scanBarcode,
+  submitSearch,
+} from '../userActions';
 
 describe('exchange rates', () => {
   test('are requested at each launch, also when the cached ones are fresh', async () => {
@@ -140,6 +147,73 @@ describe('offers', () => {
     expect(screen.getByText('Last known price')).toBeOnTheScreen();
     expect(screen.queryByText('Best price')).not.toBeOnTheScreen();
     expect(screen.queryByText('−20%')).not.toBeOnTheScreen();
+  });
+});
+
+describe('after a detail has loaded newer prices', () => {
+  async function refreshKettleDetail({ catalogApi }: TestServices): Promise<void> {
+    await openProduct('Steel Kettle');
+    getOffer(catalogApi.catalog, 'kettle', 'fr').price = 7000;
+    skipTime(20 * MINUTE_MS);
+    await pullToRefresh();
+    await pressButton('Back');
+  }
+
+  test('its deal card shows them', async () => {
+    await refreshKettleDetail(await renderApp());
+
+    expect(listProductLabels()[0]).toContain('Steel Kettle, €70.00, France');
+  });
+
+  test('its search result shows them', async () => {
+    const services = await renderApp();
+    await openTab('Search');
+    await submitSearch('kettle');
+
+    await refreshKettleDetail(services);
+
+    expect(listProductLabels()[0]).toContain('Steel Kettle, €70.00, France');
+  });
+
+  test('the deals keep their own age', async () => {
+    const services = await renderApp();
+    await refreshKettleDetail(services);
+
+    await goOffline(services);
+
+    expect(screen.getByText('Offline. Deals from today, 12:00')).toBeOnTheScreen();
+  });
+});
+
+describe('a hidden tab', () => {
+  test('does not request the deals', async () => {
+    const { catalogApi } = await renderApp();
+    await openTab('Settings');
+
+    await suspendApp(HOUR_MS);
+
+    expect(catalogApi.listRequests('listDeals')).toHaveLength(1);
+  });
+
+  test('does not repeat a search', async () => {
+    const { catalogApi } = await renderApp();
+    await openTab('Search');
+    await submitSearch('kettle');
+    await openTab('Settings');
+
+    await suspendApp(HOUR_MS);
+
+    expect(catalogApi.listRequests('searchProducts')).toHaveLength(1);
+  });
+
+  test('requests its stale deals when it is shown again', async () => {
+    const { catalogApi } = await renderApp();
+    await openTab('Settings');
+    await suspendApp(HOUR_MS);
+
+    await openTab('Deals');
+
+    expect(catalogApi.listRequests('listDeals')).toHaveLength(2);
   });
 });
 
