@@ -24,6 +24,9 @@
       input,
       select {
         outline: none;
+        /* A phone's fields have no border or minimum width of their own. */
+        border: 0;
+        min-width: 0;
       }
     </style>
   </head>

@@ -18,22 +18,25 @@ function DemoScanner({ isTorchOn, onRead, onError }: ScannerProps): ReactElement
   }, [onError]);
 
   return (
-    <View style={[styles.scene, isTorchOn && styles.litScene]}>
-      <ScrollView style={styles.list} contentContainerStyle={styles.labels}>
-        {demoBarcodes.map(({ barcode, label }) => (
-          <Pressable
-            key={barcode}
-            role="button"
-            onPress={() => onRead(barcode)}
-            style={styles.label}
-          >
-            <AppText variant="captionStrong" color="onImageButton" numberOfLines={1}>
-              {label}
-            </AppText>
-          </Pressable>
-        ))}
-      </ScrollView>
-    </View>
+    <>
+      <View style={[styles.scene, isTorchOn && styles.litScene]} />
+      <View style={styles.overlay}>
+        <ScrollView style={styles.list} contentContainerStyle={styles.labels}>
+          {demoBarcodes.map(({ barcode, label }) => (
+            <Pressable
+              key={barcode}
+              role="button"
+              onPress={() => onRead(barcode)}
+              style={styles.label}
+            >
+              <AppText variant="captionStrong" color="onImageButton" numberOfLines={1}>
+                {label}
+              </AppText>
+            </Pressable>
+          ))}
+        </ScrollView>
+      </View>
+    </>
   );
 }
 
@@ -49,12 +52,15 @@ export const demoCamera: CameraService = {
 };
 
 const styles = StyleSheet.create({
-  scene: {
+  scene: { position: 'absolute', inset: 0, backgroundColor: '#7A6C55' },
+  // Above the viewfinder, which would take the labels' touches.
+  overlay: {
     position: 'absolute',
     inset: 0,
+    zIndex: 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: '#7A6C55',
+    pointerEvents: 'box-none',
   },
   litScene: { backgroundColor: '#B5A583' },
   list: { flexGrow: 0, width: 264 },

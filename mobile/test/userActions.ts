@@ -6,6 +6,7 @@ import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeabl
 import { getAnimatedStyle } from 'react-native-reanimated';
 import type { ReactTestInstance } from 'react-test-renderer';
 
+import { TAB_ROLE } from '../src/components/tabRole';
 import { advanceTime, flushUpdates } from './clock';
 import { isOnScreen } from './screenQueries';
 import type { TestServices } from './testServices';
@@ -26,7 +27,7 @@ export function pressButton(name: Name): Promise<void> {
 
 /** Also selects a segment. */
 export function openTab(name: string): Promise<void> {
-  return press('tab', name);
+  return press(TAB_ROLE, name);
 }
 
 /** Presses the card or row whose label starts with `title`. */

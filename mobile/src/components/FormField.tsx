@@ -5,6 +5,7 @@ import { TextInput } from 'react-native-paper';
 import { radii, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FormFieldProps extends Pick<
   TextInputProps,
@@ -18,6 +19,7 @@ interface FormFieldProps extends Pick<
 /** The only field of a sheet, so it takes the focus at once. */
 export function FormField({ label, hint, error, ...inputProps }: FormFieldProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label" color="secondaryText" style={styles.text}>

@@ -4,10 +4,11 @@ import type { Store } from '../domain/catalog';
 import { useLocale } from '../i18n/useLocale';
 import { ActionButton } from './ActionButton';
 import { Banner } from './Banner';
+import type { Note } from './IconNote';
 import { Sheet, type SheetControl } from './Sheet';
 import { StoreChoiceList } from './StoreChoiceList';
+import { useAnnouncement } from './useAnnouncement';
 import { useMarketDetection } from './useMarketDetection';
-import { useToast } from './useToast';
 
 interface HomeMarketSheetProps extends SheetControl {
   onSelect: (store: Store) => void;
@@ -15,24 +16,25 @@ interface HomeMarketSheetProps extends SheetControl {
 
 export function HomeMarketSheet({ onSelect, onClose }: HomeMarketSheetProps): ReactElement {
   const { t, getCountryName } = useLocale();
-  const showToast = useToast();
   const { isDetecting, detectMarket } = useMarketDetection();
-  const [notice, setNotice] = useState<string | null>(null);
+  const [notice, setNotice] = useState<Note | null>(null);
+  useAnnouncement(notice?.text ?? null);
 
   function selectStore(store: Store): void {
     onSelect(store);
     onClose();
   }
 
+  // The result shows in the sheet: Android attaches a toast to the sheet, and closes it with it.
   async function detectAgain(): Promise<void> {
     const result = await detectMarket();
     if ('notice' in result) {
-      setNotice(result.notice);
+      setNotice({ icon: 'map-marker-off-outline', text: result.notice });
       return;
     }
-    selectStore(result.store);
+    onSelect(result.store);
     const country = getCountryName(result.store.countryCode);
-    showToast({ message: t('market.detected', { country }) });
+    setNotice({ icon: 'map-marker-check-outline', text: t('market.detected', { country }) });
   }
 
   return (
@@ -44,7 +46,7 @@ export function HomeMarketSheet({ onSelect, onClose }: HomeMarketSheetProps): Re
         isBusy={isDetecting}
         onPress={detectAgain}
       />
-      {notice !== null && <Banner icon="map-marker-off-outline" message={notice} />}
+      {notice !== null && <Banner icon={notice.icon} message={notice.text} />}
       <StoreChoiceList onSelect={selectStore} />
     </Sheet>
   );

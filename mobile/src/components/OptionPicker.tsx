@@ -46,6 +46,6 @@ export function OptionPicker<Value extends string>({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md },
-  picker: { minHeight: MIN_TOUCH_SIZE + spacing.sm, borderWidth: 0 },
+  picker: { minHeight: MIN_TOUCH_SIZE + spacing.sm },
   wheel: { height: 150 },
 });

@@ -14,7 +14,6 @@ export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps)
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       {...props}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
     />

@@ -6,6 +6,7 @@ import { useColors } from '../theme/themes';
 import { LIMITED_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
+import { TAB_ROLE } from './tabRole';
 
 interface SegmentsProps<Value> {
   values: readonly Value[];
@@ -29,7 +30,7 @@ export function Segments<Value extends string>({
         return (
           <SpringPressable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onSelect(value)}

@@ -24,7 +24,12 @@ export function RootNavigator(): ReactElement {
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Product" component={ProductScreen} />
+            <Stack.Screen
+              name="Product"
+              component={ProductScreen}
+              // From iOS 26 a swipe anywhere goes back, which would take the chart's gesture.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
           </>

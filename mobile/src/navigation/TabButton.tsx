@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../components/AppIcon';
 import { AppText } from '../components/AppText';
 import { SpringPressable } from '../components/SpringPressable';
+import { TAB_ROLE } from '../components/tabRole';
 import { useLocale } from '../i18n/useLocale';
 import { radii, SCAN_BUTTON_RISE, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
@@ -37,7 +38,7 @@ export function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactEl
   };
   return (
     <SpringPressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={t(labelKey)}
       aria-selected={isSelected}
       onPress={onPress}

@@ -3,9 +3,12 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { TextStyle } from 'react-native';
 
 export const fontAssets = {
+  // An icon has no size until its font has loaded, which would shift the first screen's layout.
+  ...MaterialCommunityIcons.font,
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { KETTLE_BARCODE, UNKNOWN_BARCODE } from '../../../dev/fakes/catalogFixtures';
+import { TAB_ROLE } from '../../src/components/tabRole';
 import { advanceTime } from '../clock';
 import { goOffline } from '../deviceEvents';
 import { renderApp, restartApp } from '../renderApp';
@@ -177,7 +178,7 @@ test('11. Unknown barcode: "Product not found" appears and leads to Search', asy
   expect(screen.getByText('Product not found')).toBeOnTheScreen();
   await pressButton('Search by name');
 
-  expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Search' })).toBeSelected();
   expect(screen.getByRole('searchbox')).toBeOnTheScreen();
 });
 
@@ -187,7 +188,7 @@ test('12. Language: Polish switches the labels and the number format at once', a
 
   await pickOption('Language', 'pl');
 
-  expect(screen.getByRole('tab', { name: 'Ustawienia' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Ustawienia' })).toBeOnTheScreen();
   await pressButton('Gotowe');
   await openTab('Okazje');
   expect(screen.getByText('Czajnik stalowy')).toBeOnTheScreen();

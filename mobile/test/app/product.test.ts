@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getOffer, KETTLE_BARCODE } from '../../../dev/fakes/catalogFixtures';
+import { TAB_ROLE } from '../../src/components/tabRole';
 import { renderApp, restartApp } from '../renderApp';
 import { listPriceRows, listProductLabels } from '../screenQueries';
 import { createServices, listToastMessages } from '../testServices';
@@ -169,7 +170,7 @@ describe('delivered prices', () => {
     await pressButton('Change country');
     await press('radio', 'Austria');
 
-    expect(screen.getByRole('tab', { name: 'Delivered to Austria' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Delivered to Austria' })).toBeSelected();
     expect(listPriceRows()).toContain(
       'France, Best price, €83.00, €80.00 + delivery, −€18.00 compared with your market',
     );

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import {
   HEADPHONES_BARCODE,
@@ -187,6 +188,16 @@ describe('denied permission', () => {
     expect(screen.getByRole('searchbox')).toBeOnTheScreen();
   });
 
+  test('returning to the tab does not prompt again', async () => {
+    const { camera } = await denyCamera();
+    const requestPermission = jest.spyOn(camera, 'requestPermission');
+
+    await openTab('Deals');
+    await openTab('Scan');
+
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
   test('the permission is read again on foreground', async () => {
     const { camera } = await denyCamera();
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
@@ -211,6 +222,16 @@ describe('"Type the code"', () => {
     await typeCode('4 006381 333931');
 
     expect(screen.getByRole('heading', { name: 'Steel Kettle' })).toBeOnTheScreen();
+  });
+
+  test('an invalid code is announced on iOS, which has no live regions', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await typeCode('4311501062448');
+
+    expect(announce.mock.calls).toEqual(
+      Platform.select({ ios: [['That isn’t a valid barcode. Check each digit.']], android: [] }),
+    );
   });
 
   test('an invalid code stays in the field, with an error', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createListing } from '../../../dev/fakes/catalogFixtures';
+import { TAB_ROLE } from '../../src/components/tabRole';
 import { advanceTime } from '../clock';
 import { goOffline, pressHardwareBack } from '../deviceEvents';
 import { renderApp } from '../renderApp';
@@ -142,7 +143,7 @@ describe('results', () => {
       expect(listRecentSearches()).toEqual(['kettle']);
       await pressHardwareBack();
 
-      expect(screen.getByRole('tab', { name: 'Deals' })).toBeSelected();
+      expect(screen.getByRole(TAB_ROLE, { name: 'Deals' })).toBeSelected();
     });
   }
 });

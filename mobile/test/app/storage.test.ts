@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 
 import { KETTLE_BARCODE } from '../../../dev/fakes/catalogFixtures';
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
+import { TAB_ROLE } from '../../src/components/tabRole';
 import { renderApp, restartApp } from '../renderApp';
 import {
   listLabels,
@@ -50,7 +51,7 @@ describe('the version 1 format', () => {
       'Card fee, 1.5%',
     ]);
     expect(screen.getByRole('switch', { name: 'Italy' })).not.toBeChecked();
-    expect(screen.getByRole('tab', { name: 'Dark' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Dark' })).toBeSelected();
   });
 
   test('opens its bookmarks', async () => {

@@ -26,7 +26,7 @@ export function ScannerView({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const scrimStyle = { backgroundColor: useColors().cameraScrim };
 
-  function toggleTorch(): void {
+  function switchTorch(): void {
     haptics.signalSelection();
     setIsTorchOn(!isTorchOn);
   }
@@ -57,7 +57,7 @@ export function ScannerView({
             icon="flashlight"
             label={t('scan.torch')}
             isOn={isTorchOn}
-            onPress={toggleTorch}
+            onPress={switchTorch}
           />
           <CameraButton icon="keyboard-outline" label={t('scan.typeCode')} onPress={onTypeCode} />
         </View>
@@ -67,9 +67,9 @@ export function ScannerView({
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  half: { flex: 1, justifyContent: 'flex-end' },
   instructions: { marginHorizontal: GUTTER, marginBottom: spacing.xl * 2 },
-  middle: { flexDirection: 'row', zIndex: 1, pointerEvents: 'none' },
+  middle: { flexDirection: 'row', zIndex: 1 },
   side: { flex: 1 },
   buttons: {
     flexDirection: 'row',

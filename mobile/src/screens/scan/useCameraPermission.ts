@@ -1,30 +1,35 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { CameraPermission } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
 
 /**
- * Asks when the screen gains the focus without permission; after a permanent denial the system
- * shows no prompt. Reads the permission again on foreground, since the settings can change it.
+ * Prompts at most once per launch, because Android makes a second denial permanent. Reads the
+ * permission again on focus and on foreground, since the system settings can change it.
  */
 export function useCameraPermission(): CameraPermission {
   const { camera } = useServices();
   const [permission, setPermission] = useState<CameraPermission>('undetermined');
+  const hasPrompted = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      const applyResult = (result: Promise<CameraPermission>): void => {
-        result.then(setPermission, () => setPermission('denied'));
-      };
-      applyResult(
-        camera
-          .getPermission()
-          .then((current) => (current === 'granted' ? current : camera.requestPermission())),
-      );
+      async function resolvePermission(): Promise<CameraPermission> {
+        const current = await camera.getPermission();
+        if (current === 'granted' || hasPrompted.current) return current;
+        hasPrompted.current = true;
+        return camera.requestPermission();
+      }
+
+      function updatePermission(): void {
+        resolvePermission().then(setPermission, () => setPermission('denied'));
+      }
+
+      updatePermission();
       const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') applyResult(camera.getPermission());
+        if (state === 'active') updatePermission();
       });
       return () => subscription.remove();
     }, [camera]),

@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE + spacing.xxs,
     padding: 0,
     // No lineHeight: it misaligns the text of a TextInput on iOS.

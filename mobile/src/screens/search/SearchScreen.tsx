@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, type TextInput } from 'react-native';
 
 import { MarketPill } from '../../components/MarketPill';
 import { Screen } from '../../components/Screen';
@@ -45,7 +45,14 @@ export function SearchScreen({ route, navigation }: SearchScreenProps): ReactEle
         onChangeText={changeText}
         onSubmit={() => submitText(text)}
       />
-      {renderBody()}
+      {/* Android does not resize an edge-to-edge window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        {renderBody()}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

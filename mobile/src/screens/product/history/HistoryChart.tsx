@@ -14,6 +14,8 @@ import { HistoryPlot, MARKER_RADIUS } from './HistoryPlot';
 
 /** Horizontal movement in dp after which a touch moves the cursor instead of scrolling. */
 const PAN_THRESHOLD = 6;
+/** Vertical movement in dp after which a touch is left to the scroll view. */
+const SCROLL_THRESHOLD = 12;
 
 export function HistoryChart({ summary }: { summary: HistorySummary }): ReactElement {
   const { t, formatMoney, formatAxisMoney, formatDay, formatDayWithYear } = useLocale();
@@ -29,6 +31,7 @@ export function HistoryChart({ summary }: { summary: HistorySummary }): ReactEle
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
+    .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
     .onBegin(moveCursor)
     .onUpdate(moveCursor)
     .onFinalize(() => setCursorTime(null));
@@ -45,7 +48,7 @@ export function HistoryChart({ summary }: { summary: HistorySummary }): ReactEle
       <HistoryLegend summary={summary} cursorTime={cursorTime} />
       <View accessible role="img" aria-label={label} style={styles.chart}>
         <View style={styles.plotColumn}>
-          <GestureDetector gesture={pan} touchAction="pan-y">
+          <GestureDetector gesture={pan}>
             <View
               onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width - MARKER_RADIUS)}
             >
