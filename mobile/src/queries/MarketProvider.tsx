@@ -19,7 +19,7 @@ export interface Market {
   hasRatesFailed: boolean;
 }
 
-const MarketContext = createContext<Market | null>(null);
+export const MarketContext = createContext<Market | null>(null);
 MarketContext.displayName = 'MarketContext';
 
 export function MarketProvider({ children }: PropsWithChildren): ReactElement {

@@ -195,6 +195,19 @@ describe('a hidden tab', () => {
     expect(catalogApi.listRequests('listDeals')).toHaveLength(1);
   });
 
+  test('does not render its cards again each minute', async () => {
+    await renderApp();
+    await openTab('Settings');
+    // A component that renders again gives each of its elements a new props object.
+    const getCardProps = () =>
+      screen.getByLabelText(/^Steel Kettle,/, { includeHiddenElements: true }).props;
+    const propsBefore = getCardProps();
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(getCardProps() === propsBefore).toBe(true);
+  });
+
   test('does not repeat a search', async () => {
     const { catalogApi } = await renderApp();
     await openTab('Search');
