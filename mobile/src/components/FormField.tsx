@@ -1,5 +1,10 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { radii, spacing } from '../theme/geometry';
@@ -11,12 +16,12 @@ interface FormFieldProps extends Pick<
   TextInputProps,
   'value' | 'onChangeText' | 'onSubmitEditing' | 'keyboardType' | 'maxLength' | 'placeholder'
 > {
+  ref: Ref<NativeTextInput>;
   label: string;
   hint: string;
   error: string | null;
 }
 
-/** The only field of a sheet, so it takes the focus at once. */
 export function FormField({ label, hint, error, ...inputProps }: FormFieldProps): ReactElement {
   const colors = useColors();
   useAnnouncement(error);
@@ -27,7 +32,6 @@ export function FormField({ label, hint, error, ...inputProps }: FormFieldProps)
       </AppText>
       <TextInput
         {...inputProps}
-        autoFocus
         autoCorrect={false}
         submitBehavior="submit"
         mode="outlined"

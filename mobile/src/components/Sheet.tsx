@@ -1,5 +1,13 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement, type RefObject } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,10 +26,12 @@ export interface SheetControl {
 
 interface SheetProps extends PropsWithChildren<SheetControl> {
   title: string;
+  /** Takes the focus once the sheet is shown. With `autoFocus`, Android opens no keyboard. */
+  fieldRef?: RefObject<TextInput | null>;
 }
 
 /** A modal bottom sheet. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, fieldRef, onClose, children }: SheetProps): ReactElement {
   const { t } = useLocale();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -38,6 +48,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={() => fieldRef?.current?.focus()}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

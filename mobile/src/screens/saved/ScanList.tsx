@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.xs,
-    paddingTop: spacing.sm,
+    // The list would clip the touch area of "Clear history" with less.
+    paddingTop: spacing.lg,
     paddingBottom: spacing.lg,
   },
 });

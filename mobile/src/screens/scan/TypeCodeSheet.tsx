@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { FormField } from '../../components/FormField';
@@ -14,6 +15,7 @@ interface TypeCodeSheetProps extends SheetControl {
 
 export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactElement {
   const { t } = useLocale();
+  const fieldRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -33,8 +35,9 @@ export function TypeCodeSheet({ onSubmit, onClose }: TypeCodeSheetProps): ReactE
   }
 
   return (
-    <Sheet title={t('scan.typeCode')} onClose={onClose}>
+    <Sheet title={t('scan.typeCode')} fieldRef={fieldRef} onClose={onClose}>
       <FormField
+        ref={fieldRef}
         label={t('scan.codeLabel')}
         hint={t('scan.codeHint')}
         error={isInvalid ? t('scan.codeInvalid') : null}

@@ -39,7 +39,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
   }
 
   return (
-    <ScrollBody>
+    <ScrollBody contentContainerStyle={styles.content}>
       <SectionTitle title={t('search.recentTitle')}>
         <TextButton label={t('search.clearAll')} onPress={() => clearRecords(recentSearches)} />
       </SectionTitle>
@@ -68,5 +68,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
 }
 
 const styles = StyleSheet.create({
+  // The scroll view would clip the touch area of "Clear all" with less.
+  content: { paddingTop: 10 },
   removeButton: { padding: 14 },
 });

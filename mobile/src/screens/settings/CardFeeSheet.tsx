@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { FormField } from '../../components/FormField';
@@ -15,6 +16,7 @@ export function CardFeeSheet({ onClose }: SheetControl): ReactElement {
   const { t, formatDecimal } = useLocale();
   const { pricing } = useMarket();
   const updateSettings = useUpdateSettings();
+  const fieldRef = useRef<TextInput>(null);
   const [text, setText] = useState(
     pricing.cardFeePercent ? formatDecimal(pricing.cardFeePercent) : '',
   );
@@ -28,8 +30,9 @@ export function CardFeeSheet({ onClose }: SheetControl): ReactElement {
   }
 
   return (
-    <Sheet title={t('settings.cardFee')} onClose={onClose}>
+    <Sheet title={t('settings.cardFee')} fieldRef={fieldRef} onClose={onClose}>
       <FormField
+        ref={fieldRef}
         label={t('settings.cardFeeLabel')}
         hint={t('settings.cardFeeHint', { currency })}
         error={
