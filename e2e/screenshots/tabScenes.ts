@@ -146,12 +146,27 @@ export const tabScenes: Record<string, Scene> = {
       await capture(name);
       await app.getButton(texts.common.close).click();
     }
+    await app.openSetting(texts.market.homeMarket);
+    await app.getButton(texts.market.detectAgain).click();
+    await capture('market-detected');
+    await app.getButton(texts.common.close).click();
     await scrollDown(page, 2000);
     await capture('bottom');
     await app.openSetting(texts.settings.aboutPricehop);
     await capture('about');
     await app.openSetting(texts.about.licenses);
     await capture('licenses');
+  },
+
+  async crash(app, capture) {
+    await app.launch();
+    // Settings sorts the stores by name while it renders.
+    await app.page.evaluate(() => {
+      Object.defineProperty(Intl.Collator.prototype, 'compare', { value: undefined });
+    });
+    await app.selectTab(app.texts.tabs.settings);
+    await app.getText(app.texts.common.crashTitle).waitFor();
+    await capture('screen');
   },
 
   async lastStore(app, capture) {
