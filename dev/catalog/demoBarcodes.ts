@@ -1,6 +1,6 @@
 // The app's scanner stand-in imports this file, so it must not import Node modules.
 
-export interface DemoBarcode {
+interface DemoBarcode {
   barcode: string;
   label: string;
 }

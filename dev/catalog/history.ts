@@ -2,7 +2,7 @@ import { roundToShopPrice } from './prices';
 import { SeededRandom } from './random';
 import type { DemoOffer } from './types';
 
-export interface PriceChange {
+interface PriceChange {
   daysAgo: number;
   /** Null while the offer is out of stock. */
   price: number | null;

@@ -6,7 +6,7 @@ import type {
   ScannerProps,
 } from '../../mobile/src/services/services';
 
-export interface FakeCamera extends CameraService {
+interface FakeCamera extends CameraService {
   permission: CameraPermission;
   /** What the user answers while the permission is undetermined. */
   promptAnswer: CameraPermission;

@@ -2,19 +2,19 @@ import { NotFoundError, type CatalogApi } from '../../mobile/src/services/catalo
 import { createCatalog, type Catalog } from './catalogFixtures';
 import { findListing, findListingById, listDeals, searchListings } from './catalogLookups';
 
-export type Operation = keyof CatalogApi;
+type Operation = keyof CatalogApi;
 
-export interface Fault {
+interface Fault {
   delayMs?: number;
   error?: 'unreachable' | 'notFound';
 }
 
-export interface RecordedRequest {
+interface RecordedRequest {
   operation: Operation;
   parameters: (string | number)[];
 }
 
-export interface FakeCatalogApi extends CatalogApi {
+interface FakeCatalogApi extends CatalogApi {
   catalog: Catalog;
   requests: RecordedRequest[];
   /** Applies to later requests. An operation's own fault takes precedence over that of 'all'. */

@@ -1,6 +1,6 @@
 import type { NetworkService } from '../../mobile/src/services/services';
 
-export interface FakeNetwork extends NetworkService {
+interface FakeNetwork extends NetworkService {
   setOnline(isOnline: boolean): void;
 }
 

@@ -4,7 +4,7 @@ import type { DealGroup } from '../src/domain/catalog';
 import { NotFoundError, type CatalogApi } from '../src/services/catalogApi';
 import { createHttpCatalogApi } from '../src/services/httpCatalogApi';
 
-export interface StubResponse {
+interface StubResponse {
   status: number;
   body: string;
 }
@@ -12,7 +12,7 @@ export interface StubResponse {
 /** 'noResponse' ends in the timeout that the client has configured. */
 export type HttpFault = StubResponse | 'noResponse';
 
-export interface StubHttpServer {
+interface StubHttpServer {
   /** The app's axios client, connected to this server. */
   client: CatalogApi;
   requests: InternalAxiosRequestConfig[];

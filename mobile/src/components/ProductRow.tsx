@@ -11,7 +11,7 @@ import { BookmarkButton } from './BookmarkButton';
 import { DiscountBadge } from './DiscountBadge';
 import { Flag } from './Flag';
 import { IconNote, type Note } from './IconNote';
-import { ProductImage } from './ProductImage';
+import { ImageTile } from './ImageTile';
 import { ROW_IMAGE_SIZE, RowFrame } from './RowFrame';
 import { usePriceSummary } from './usePriceSummary';
 import { useProductTitle } from './useProductTitle';
@@ -35,7 +35,7 @@ export function ProductRow({ received, reference, note, onDelete }: ProductRowPr
   return (
     <RowFrame
       label={[title, accessibilityLabel, note?.text].filter(Boolean).join(', ')}
-      image={<ProductImage product={listing.product} style={styles.image} />}
+      image={<ImageTile product={listing.product} style={styles.image} />}
       trailingButton={<BookmarkButton received={received} surface="card" />}
       onPress={() => openProduct(reference ?? { productId: listing.product.id })}
       onDelete={onDelete}

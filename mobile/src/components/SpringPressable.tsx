@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 const PRESSED_SCALE = 0.96;
 const SPRING_CONFIG = { duration: 180, dampingRatio: 0.8 };
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
@@ -16,7 +16,7 @@ export function SpringPressable({ style, ...pressableProps }: SpringPressablePro
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <AnimatedPressable
+    <ReanimatedPressable
       role="button"
       {...pressableProps}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}

@@ -13,6 +13,6 @@ const CATEGORY_ICONS: Record<string, IconName> = {
   food: 'food-apple-outline',
 };
 
-export function getCategoryIcon(categoryId: string): IconName {
+export function getCategoryIconName(categoryId: string): IconName {
   return CATEGORY_ICONS[categoryId] ?? 'package-variant-closed';
 }

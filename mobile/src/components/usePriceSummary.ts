@@ -2,7 +2,7 @@ import type { Comparison } from '../domain/comparison';
 import { useLocale } from '../i18n/useLocale';
 import { useSetting } from '../state/settings';
 
-export interface PriceSummary {
+interface PriceSummary {
   /** The top row of the product's price table, or null when it has no price. */
   lead: { price: string; countryCode: string; store: string } | null;
   badgePercent: number | null;

@@ -26,7 +26,7 @@ export interface PricingContext {
   now: number;
 }
 
-export interface Saving {
+interface Saving {
   /** At least 1. */
   percent: number;
   amount: Money;

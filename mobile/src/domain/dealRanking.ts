@@ -2,7 +2,7 @@ import type { Deal, DealGroup, DealListing, Store } from './catalog';
 import { compareOffers, type Comparison, type PricingContext } from './comparison';
 import { computeDiscountPercent } from './conversion';
 
-export interface VisibleDrop {
+interface VisibleDrop {
   store: Store;
   percent: number;
 }

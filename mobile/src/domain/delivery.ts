@@ -2,7 +2,7 @@ import type { ComparableOffer, Customs, Destination, Store } from './catalog';
 import { compareAmounts, convertMoney, type RateTable } from './conversion';
 import { getNationalCurrency } from './countries';
 
-export type MissingCost = 'delivery' | 'duty' | 'taxes';
+type MissingCost = 'delivery' | 'duty' | 'taxes';
 
 /** `amount` is in unrounded minor units of the offer's currency. */
 export type CostPart =

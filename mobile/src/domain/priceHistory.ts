@@ -29,7 +29,7 @@ export interface HistorySummary {
   isConverted: boolean;
 }
 
-export type HistoryResult = HistorySummary | 'noHistory' | 'noRates' | 'outOfStock';
+type HistoryResult = HistorySummary | 'noHistory' | 'noRates' | 'outOfStock';
 
 export function summarizeHistory(
   allSeries: PriceSeries[],

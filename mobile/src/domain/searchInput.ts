@@ -12,7 +12,7 @@ export interface SearchInput {
   query: string;
 }
 
-export interface TextRun {
+interface TextRun {
   text: string;
   isMatch: boolean;
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Schema } from './catalogSchemas';
 import type { KeyValueStorage } from './services';
 
-export interface StoredRecord<T> {
+interface StoredRecord<T> {
   /** The storage key without the prefix. */
   id: string;
   json: string;

@@ -13,7 +13,7 @@ export type Collection<T> = StoreApi<Records<T>>;
 
 export type StorageFailure = 'read' | 'write';
 
-export interface CollectionOptions<T> {
+interface CollectionOptions<T> {
   storage: KeyValueStorage;
   /** Includes the format version, so a release never reads or overwrites a newer format. */
   prefix: string;

@@ -10,7 +10,7 @@ import {
 import { darkColors, lightColors, type Colors } from './colors';
 import { fontFamilies } from './typography';
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   tokens: Colors;
   navigation: NavigationTheme;
 }

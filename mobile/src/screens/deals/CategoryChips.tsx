@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { getCategoryIcon } from '../../components/categoryIcons';
+import { getCategoryIconName } from '../../components/categoryIcons';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { useLocale } from '../../i18n/useLocale';
 import { useMarket } from '../../queries/MarketProvider';
@@ -33,7 +33,7 @@ export function CategoryChips({ selectedId, onSelect }: CategoryChipsProps): Rea
         <ChoiceChip
           key={id}
           label={getCategoryName(id)}
-          icon={getCategoryIcon(id)}
+          icon={getCategoryIconName(id)}
           isSelected={selectedId === id}
           onPress={() => onSelect(id)}
         />

@@ -7,7 +7,7 @@ import { useSurfaceStyle } from '../../components/Card';
 import { DiscountBadge } from '../../components/DiscountBadge';
 import { Flag } from '../../components/Flag';
 import { IconNote } from '../../components/IconNote';
-import { ProductImage } from '../../components/ProductImage';
+import { ImageTile } from '../../components/ImageTile';
 import { SpringPressable } from '../../components/SpringPressable';
 import { usePriceSummary } from '../../components/usePriceSummary';
 import { useProductTitle } from '../../components/useProductTitle';
@@ -44,7 +44,7 @@ export const DealCard = memo(function DealCard({ deal, receivedAt }: DealCardPro
         onPress={() => openProduct({ productId: listing.product.id })}
         style={[styles.card, useSurfaceStyle()]}
       >
-        <ProductImage product={listing.product} style={styles.image} />
+        <ImageTile product={listing.product} style={styles.image} />
         <View style={styles.badge}>
           {badgePercent !== null && <DiscountBadge percent={badgePercent} />}
         </View>

@@ -11,7 +11,7 @@ import type { Listing, ReceivedListing } from '../../domain/catalog';
 import { compareOffers } from '../../domain/comparison';
 import { useMarket } from '../../queries/MarketProvider';
 import { BestPriceCard } from './BestPriceCard';
-import { PriceHistorySection } from './history/PriceHistorySection';
+import { HistoryCard } from './history/HistoryCard';
 import { NoOffersCard } from './NoOffersCard';
 import { OutdatedBanner } from './OutdatedBanner';
 import { PriceModeSwitch } from './PriceModeSwitch';
@@ -58,7 +58,7 @@ export function ProductDetail({ received, query }: ProductDetailProps): ReactEle
             <NoOffersCard isOnlyInHiddenStores={comparison.isOnlyInHiddenStores} />
           )}
           <PriceTable comparison={comparison} />
-          {hasHistory && query.data && <PriceHistorySection productId={listing.product.id} />}
+          {hasHistory && query.data && <HistoryCard productId={listing.product.id} />}
           <ProductFooter
             offers={query.data?.offers ?? []}
             isDelivered={comparison.priceMode === 'delivered'}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconNote } from '../../components/IconNote';
-import { ProductImage } from '../../components/ProductImage';
+import { ImageTile } from '../../components/ImageTile';
 import { useProductTitle } from '../../components/useProductTitle';
 import type { Product } from '../../domain/catalog';
 import { useLocale } from '../../i18n/useLocale';
@@ -19,7 +19,7 @@ export function ProductHeading({ product }: { product: Product }): ReactElement 
   const { barcode } = product;
   return (
     <View style={styles.heading}>
-      <ProductImage product={product} style={styles.image} />
+      <ImageTile product={product} style={styles.image} />
       <View style={styles.texts}>
         <AppText variant="caption" color="secondaryText">
           {getCategoryName(product.categoryId)}

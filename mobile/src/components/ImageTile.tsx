@@ -6,16 +6,16 @@ import type { Product } from '../domain/catalog';
 import { radii, spacing } from '../theme/geometry';
 import { useColors } from '../theme/themes';
 import { AppIcon } from './AppIcon';
-import { getCategoryIcon } from './categoryIcons';
+import { getCategoryIconName } from './categoryIcons';
 
 const FADE_DURATION_MS = 150;
 
-interface ProductImageProps {
+interface ImageTileProps {
   product: Product;
   style: StyleProp<ViewStyle>;
 }
 
-export function ProductImage({ product, style }: ProductImageProps): ReactElement {
+export function ImageTile({ product, style }: ImageTileProps): ReactElement {
   const colors = useColors();
   // A URL instead of a flag, because a recycled list cell keeps its state.
   const [failedUrl, setFailedUrl] = useState('');
@@ -35,7 +35,7 @@ export function ProductImage({ product, style }: ProductImageProps): ReactElemen
           />
         </View>
       ) : (
-        <AppIcon name={getCategoryIcon(product.categoryId)} size={40} color="onImageTile" />
+        <AppIcon name={getCategoryIconName(product.categoryId)} size={40} color="onImageTile" />
       )}
     </View>
   );

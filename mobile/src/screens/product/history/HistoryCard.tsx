@@ -29,7 +29,7 @@ const EMPTY_MESSAGE_KEYS = {
   outOfStock: 'history.noStock',
 } as const;
 
-export function PriceHistorySection({ productId }: { productId: string }): ReactElement | null {
+export function HistoryCard({ productId }: { productId: string }): ReactElement | null {
   const { t } = useLocale();
   const { pricing } = useMarket();
   const retry = useRetryFailedQueries();
