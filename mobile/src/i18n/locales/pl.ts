@@ -119,7 +119,7 @@ export const pl: Dictionary = {
     emptyGroupAction: 'Wyszukaj produkt',
   },
   search: {
-    placeholder: 'Produkt, kod kreskowy lub link',
+    placeholder: 'Produkt, kod lub link',
     clearField: 'Wyczyść pole wyszukiwania',
     recentTitle: 'Ostatnio szukane',
     clearAll: 'Wyczyść',
