@@ -114,7 +114,7 @@ export const de: Dictionary = {
     emptyGroupAction: 'Produkt suchen',
   },
   search: {
-    placeholder: 'Produkt, Barcode oder Link',
+    placeholder: 'Produkt, Code oder Link',
     clearField: 'Suchfeld leeren',
     recentTitle: 'Zuletzt gesucht',
     clearAll: 'Alle löschen',

@@ -120,7 +120,7 @@ export const fr: Dictionary = {
     emptyGroupAction: 'Rechercher un produit',
   },
   search: {
-    placeholder: 'Produit, code-barres ou lien',
+    placeholder: 'Produit, code ou lien',
     clearField: 'Effacer la recherche',
     recentTitle: 'Recherches récentes',
     clearAll: 'Tout effacer',
