@@ -36,13 +36,14 @@ CREATE INDEX search_words_deletions ON search_words USING gin (deletions) WITH (
 
 -- Short runs of title words, offered as completions.
 CREATE TABLE search_phrases (
-    phrase         text COLLATE "C" PRIMARY KEY,
+    phrase text COLLATE "C" PRIMARY KEY,
     -- The phrase without accents and punctuation.
-    key            text COLLATE "C" NOT NULL,
-    document_count integer          NOT NULL,
-    -- Lets an index scan return a prefix's most frequent phrases first. 0 means unused.
-    tier           integer          NOT NULL GENERATED ALWAYS AS (
-        width_bucket(document_count, '{1,2,4,16,64,256,1024,4096,16384}'::integer[])
+    key    text COLLATE "C" NOT NULL,
+    -- The sum over the documents that have the phrase.
+    weight integer          NOT NULL,
+    -- Lets an index scan return a prefix's heaviest phrases first. 0 means unused.
+    tier   integer          NOT NULL GENERATED ALWAYS AS (
+        width_bucket(weight, '{1,2,4,16,64,256,1024,4096,16384}'::integer[])
     ) STORED
 ) WITH (fillfactor = 80);
 

@@ -19,12 +19,15 @@ type partition struct {
 // best first. It always splits the partition that has missed the least weight, so it
 // intersects only the bitmaps that the result needs.
 func selectCandidates(criteria []criterion, limit int) []uint32 {
-	criteria = slices.SortedStableFunc(slices.Values(criteria), func(a, b criterion) int { return cmp.Compare(b.weight, a.weight) })
+	criteria = slices.SortedStableFunc(slices.Values(criteria), compareCriteria)
 
 	// The first partitions overlap, which saves a union of all postings; selected removes the duplicates.
 	var queue []partition
 	missedWeight := 0.0
 	for index, criterion := range criteria {
+		if !criterion.isSufficient {
+			break
+		}
 		queue = enqueuePartition(queue, partition{criterion.postings, index + 1, missedWeight})
 		missedWeight += criterion.weight
 	}
@@ -49,6 +52,17 @@ func selectCandidates(criteria []criterion, limit int) []uint32 {
 		}
 	}
 	return candidates
+}
+
+// compareCriteria puts the sufficient criteria first, and then the heavier ones.
+func compareCriteria(a, b criterion) int {
+	if a.isSufficient == b.isSufficient {
+		return cmp.Compare(b.weight, a.weight)
+	}
+	if a.isSufficient {
+		return -1
+	}
+	return 1
 }
 
 // enqueuePartition keeps queue sorted by missedWeight.

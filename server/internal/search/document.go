@@ -33,6 +33,10 @@ func newParsedTitle(text analysis.Text, language string, brands []analysis.Text)
 	return parsedTitle{Text: text, head: head, hasHead: hasHead}
 }
 
+func (t parsedTitle) hasHeadIn(start, end int) bool {
+	return t.hasHead && start <= t.head && t.head < end
+}
+
 func (d document) parseBrands() []analysis.Text {
 	brands := make([]analysis.Text, len(d.brands))
 	for index, brand := range d.brands {

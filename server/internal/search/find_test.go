@@ -93,6 +93,18 @@ func TestFindProductsIgnoresWordThatMatchesNothing(t *testing.T) {
 	assert.Equal(t, []int64{2, 1}, findProducts(t, pool, "wireless zzzqqq headphones"))
 }
 
+func TestFindProductsOmitsProductThatMatchesOnlyStopWord(t *testing.T) {
+	pool := createTitles(t, "Case for Phone", "Bed for Dogs")
+
+	assert.Equal(t, []int64{1}, findProducts(t, pool, "case for phone"))
+}
+
+func TestFindProductsMatchesQueryOfOnlyStopWords(t *testing.T) {
+	pool := createTitles(t, "On Running Shoes", "Kettle")
+
+	assert.Equal(t, []int64{1}, findProducts(t, pool, "on"))
+}
+
 func TestFindProductsTreatsOperatorsAsText(t *testing.T) {
 	pool := createTitles(t, "Kettle")
 

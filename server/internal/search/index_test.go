@@ -21,7 +21,7 @@ func TestUpdateIndexReplacesChangedTitle(t *testing.T) {
 
 	assert.Equal(t, []int64{}, findProducts(t, pool, "kettle"))
 	assert.Equal(t, []int64{1}, findProducts(t, pool, "steel"))
-	assert.Equal(t, []string{"steel", "steel toaster"}, suggestQueries(t, pool, "st"))
+	assert.Equal(t, []string{"steel toaster", "steel"}, suggestQueries(t, pool, "st"))
 }
 
 func TestUpdateIndexRemovesProductWithoutListedOffer(t *testing.T) {
@@ -84,7 +84,7 @@ func TestConcurrentUpdatesIndexEachProductOnce(t *testing.T) {
 	require.NoError(t, updates.Wait())
 
 	assert.Equal(t, 1, countRows(t, pool, "search_postings WHERE term = 'kettle' AND document_count = 21000"))
-	assert.Equal(t, 1, countRows(t, pool, "search_phrases WHERE document_count = 21000"))
+	assert.Equal(t, 1, countRows(t, pool, "search_phrases WHERE weight = 63000"))
 }
 
 func TestUpdateIndexIncludesImportThatFoundProductAlreadyQueued(t *testing.T) {

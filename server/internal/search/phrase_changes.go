@@ -11,18 +11,18 @@ import (
 	"pricehop/internal/search/analysis"
 )
 
-// phraseChanges collects one batch's changes to the document counts in search_phrases.
+// phraseChanges collects one batch's changes to the weights in search_phrases.
 type phraseChanges map[string]int32
 
 func (c phraseChanges) record(before, after analyzedDocument) {
-	for phrase := range before.phrases {
-		if !after.phrases[phrase] {
-			c[phrase]--
+	for phrase, weight := range before.phrases {
+		if weight != after.phrases[phrase] {
+			c[phrase] -= weight
 		}
 	}
-	for phrase := range after.phrases {
-		if !before.phrases[phrase] {
-			c[phrase]++
+	for phrase, weight := range after.phrases {
+		if weight != before.phrases[phrase] {
+			c[phrase] += weight
 		}
 	}
 }
@@ -35,10 +35,10 @@ func (c phraseChanges) save(ctx context.Context, tx pgx.Tx) error {
 		keys[index], deltas[index] = analysis.Parse(phrase).GetKey(), c[phrase]
 	}
 	_, err := tx.Exec(ctx, `
-		INSERT INTO search_phrases (phrase, key, document_count)
+		INSERT INTO search_phrases (phrase, key, weight)
 		SELECT * FROM unnest($1::text[], $2::text[], $3::integer[])
 		ON CONFLICT (phrase) DO UPDATE
-		SET document_count = search_phrases.document_count + excluded.document_count`, phrases, keys, deltas)
+		SET weight = search_phrases.weight + excluded.weight`, phrases, keys, deltas)
 	if err != nil {
 		return fmt.Errorf("save phrases: %w", err)
 	}

@@ -11,8 +11,12 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// blockBits gives the number of documents in one row of search_postings.
-const blockBits = 17
+const (
+	// blockBits gives the number of documents in one row of search_postings.
+	blockBits = 17
+	// postingChunkSize bounds the bitmaps in memory when a batch touches every block.
+	postingChunkSize = 1000
+)
 
 type postingKey struct {
 	term  string
@@ -54,6 +58,15 @@ func (c postingChanges) save(ctx context.Context, tx pgx.Tx) error {
 	keys := slices.SortedFunc(maps.Keys(c), func(a, b postingKey) int {
 		return cmp.Or(cmp.Compare(a.term, b.term), cmp.Compare(a.block, b.block))
 	})
+	for chunk := range slices.Chunk(keys, postingChunkSize) {
+		if err := c.saveRows(ctx, tx, chunk); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (c postingChanges) saveRows(ctx context.Context, tx pgx.Tx, keys []postingKey) error {
 	terms, blocks := make([]string, len(keys)), make([]int32, len(keys))
 	for index, key := range keys {
 		terms[index], blocks[index] = key.term, key.block

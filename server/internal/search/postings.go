@@ -14,6 +14,8 @@ import (
 type criterion struct {
 	postings *roaring.Bitmap
 	weight   float64
+	// isSufficient is false when being in postings alone does not make a candidate.
+	isSufficient bool
 }
 
 // loadCriteria returns the criteria for selecting candidates, and sets the weight of each clause.
@@ -26,16 +28,17 @@ func loadCriteria(ctx context.Context, pool *pgxpool.Pool, clauses []*clause) ([
 	if err != nil {
 		return nil, err
 	}
+	hasKeyword := slices.ContainsFunc(clauses, func(clause *clause) bool { return !clause.isStopWord })
 	var criteria []criterion
 	for _, clause := range clauses {
 		matching := postings.combine(clause.readings)
 		clause.weight = computeWeight(clause, int(matching.GetCardinality()), documentCount)
-		criteria = append(criteria, criterion{matching, clause.weight})
+		criteria = append(criteria, criterion{matching, clause.weight, !clause.isStopWord || !hasKeyword})
 
 		// A correction must not displace the few products that have the word as typed.
 		typed := slices.DeleteFunc(slices.Clone(clause.readings), func(r reading) bool { return r.factor == correctionFactor })
 		if len(typed) > 0 && len(typed) < len(clause.readings) {
-			criteria = append(criteria, criterion{postings.combine(typed), clause.weight * (1 - correctionFactor)})
+			criteria = append(criteria, criterion{postings.combine(typed), clause.weight * (1 - correctionFactor), false})
 		}
 	}
 	return criteria, nil

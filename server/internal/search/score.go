@@ -29,7 +29,7 @@ func scoreTitle(clauses []*clause, matches []match, title parsedTitle) float64 {
 		if index > 0 && match.follows(matches[index-1]) {
 			weight += adjacencyBonus * min(clause.weight, clauses[index-1].weight)
 		}
-		if match.inTitle && title.hasHead && match.start <= title.head && title.head < match.end {
+		if match.inTitle && title.hasHeadIn(match.start, match.end) {
 			titleFactor = 1 + headBonus
 		}
 		score += weight

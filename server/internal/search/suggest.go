@@ -41,19 +41,19 @@ func Suggest(ctx context.Context, pool *pgxpool.Pool, query string) ([]string, e
 	return composeSuggestions(ctx, pool, clauses)
 }
 
-// findPhrases returns the most frequent phrases whose key starts with prefix.
+// findPhrases returns the heaviest phrases whose key starts with prefix.
 // The subqueries hide prefix from the planner, which would underestimate its rows and sort them all.
 func findPhrases(ctx context.Context, pool *pgxpool.Pool, prefix string) ([]string, error) {
 	rows, _ := pool.Query(ctx, `
 		SELECT phrase
 		FROM (
-			SELECT key, phrase, document_count FROM search_phrases
+			SELECT key, phrase, weight FROM search_phrases
 			WHERE tier = ANY ('{9,8,7,6,5,4,3,2,1}')
 				AND key >= (SELECT $1::text) AND key < (SELECT $1 || chr(1114111))
 			ORDER BY tier DESC, key
 			LIMIT 40
-		) frequent
-		ORDER BY document_count DESC, length(key), key, octet_length(phrase) DESC, phrase
+		) heaviest
+		ORDER BY weight DESC, length(key), key, octet_length(phrase) DESC, phrase
 		LIMIT 16`, prefix)
 	phrases, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	if err != nil {

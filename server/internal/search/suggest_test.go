@@ -16,11 +16,17 @@ func TestSuggestNeedsTwoCharacters(t *testing.T) {
 func TestSuggestReturnsShortPhrasesByFrequency(t *testing.T) {
 	pool := createTitles(t, "Sony Wireless Headphones, Black", "Bose Wireless Headphones", "Acer Wireless Mouse")
 
-	assert.Equal(t, []string{"wireless", "wireless headphones", "wireless mouse"}, suggestQueries(t, pool, "wi"))
+	assert.Equal(t, []string{"wireless headphones", "wireless", "wireless mouse"}, suggestQueries(t, pool, "wi"))
+}
+
+func TestSuggestPrefersProductType(t *testing.T) {
+	pool := createTitles(t, "Heavy Pan", "Studio Headphones")
+
+	assert.Equal(t, []string{"heavy pan", "headphones", "heavy"}, suggestQueries(t, pool, "hea"))
 }
 
 func TestSuggestKeepsAccents(t *testing.T) {
-	pool := createTitles(t, "Słuchawki bezprzewodowe")
+	pool := createCatalog(t, offer{1, "pl", "Słuchawki bezprzewodowe", ""})
 
 	assert.Equal(t, []string{"słuchawki", "słuchawki bezprzewodowe"}, suggestQueries(t, pool, "sluch"))
 }

@@ -12,6 +12,12 @@ const (
 	maxPhraseStart = 6
 )
 
+// Phrase is a span that can be offered as a completion.
+type Phrase struct {
+	Text       string
+	Start, End int
+}
+
 // compound is a span without spaces.
 type compound struct {
 	start, end int
@@ -22,11 +28,11 @@ type compound struct {
 
 // ListPhrases returns the completions that t offers, with duplicates: words, compounds, pairs of them,
 // and triples that start the title or have a stop word in the middle ("machine à café").
-func (t Text) ListPhrases() []string {
-	var phrases []string
+func (t Text) ListPhrases() []Phrase {
+	var phrases []Phrase
 	addPhrase := func(start, end int) {
 		if text := t.Format(start, end); utf8.RuneCountInString(text) <= maxPhraseRunes {
-			phrases = append(phrases, text)
+			phrases = append(phrases, Phrase{Text: text, Start: start, End: end})
 		}
 	}
 	compounds := t.listCompounds()

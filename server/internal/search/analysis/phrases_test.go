@@ -9,7 +9,11 @@ import (
 )
 
 func listPhraseTexts(title string) []string {
-	return analysis.Parse(title).ListPhrases()
+	var texts []string
+	for _, phrase := range analysis.Parse(title).ListPhrases() {
+		texts = append(texts, phrase.Text)
+	}
+	return texts
 }
 
 func TestPhraseHasStopWordOnlyInTheMiddle(t *testing.T) {
