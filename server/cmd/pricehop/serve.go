@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"net"
 	"net/http"
+	"os"
+	"runtime/debug"
 
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
@@ -18,6 +20,9 @@ import (
 	"pricehop/internal/jobs"
 )
 
+// The API's live heap is a few MB, so at Go's default of 100 the collector runs every few requests.
+const defaultGCPercent = 400
+
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
@@ -28,6 +33,9 @@ func newServeCommand() *cobra.Command {
 }
 
 func runServe(command *cobra.Command, _ []string) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	ctx := command.Context()
 	app, err := openApplication(ctx)
 	if err != nil {
