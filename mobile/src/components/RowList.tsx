@@ -1,13 +1,17 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, spacing, TAB_CONTENT_PADDING } from '../theme/geometry';
 
-/** A tab's list of row cards. */
+/** A tab's list of row cards. Pressing the tab again scrolls it to the top. */
 export function RowList<Item>(props: FlashListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       // With the default, rows that are added at the top stay out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { OpenScanButton } from '../../components/OpenScanButton';
 import { RowList } from '../../components/RowList';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StateView } from '../../components/StateView';
 import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../i18n/useLocale';
-import { useOpenTab } from '../../navigation/useOpenTab';
 import { useNewestFirst } from '../../state/recencyList';
 import type { ScanEntry } from '../../state/recordSchemas';
 import { useUserData } from '../../state/userData';
@@ -19,7 +18,6 @@ import { StoredLocallyNote } from './StoredLocallyNote';
 
 export function ScanList(): ReactElement {
   const { t } = useLocale();
-  const openTab = useOpenTab();
   const scans = useNewestFirst(useUserData().scans);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -31,11 +29,7 @@ export function ScanList(): ReactElement {
           title={t('saved.noHistoryTitle')}
           message={t('saved.noHistoryMessage')}
         >
-          <ActionButton
-            icon="barcode-scan"
-            label={t('scan.title')}
-            onPress={() => openTab('Scan')}
-          />
+          <OpenScanButton />
         </StateView>
       </ScrollBody>
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '../../components/ActionButton';
+import { OpenScanButton } from '../../components/OpenScanButton';
 import { ScrollBody } from '../../components/ScrollBody';
 import { StateView } from '../../components/StateView';
 import type { SearchInput } from '../../domain/searchInput';
@@ -30,11 +31,7 @@ export function NoResultsView({ input }: { input: SearchInput }): ReactElement {
           title={t('search.emptyTitle')}
           message={t('search.emptyMessage', { query: input.query })}
         >
-          <ActionButton
-            icon="barcode-scan"
-            label={t('scan.title')}
-            onPress={() => openTab('Scan')}
-          />
+          <OpenScanButton />
         </StateView>
       )}
     </ScrollBody>

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
 import { AppIcon } from '../../components/AppIcon';
 import { RowCard } from '../../components/Card';
+import { OpenScanButton } from '../../components/OpenScanButton';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SpringPressable } from '../../components/SpringPressable';
 import { StateView } from '../../components/StateView';
 import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../i18n/useLocale';
-import { useOpenTab } from '../../navigation/useOpenTab';
 import { clearRecords } from '../../state/collection';
 import { useNewestFirst } from '../../state/recencyList';
 import { deleteSearch } from '../../state/recentSearches';
@@ -19,7 +18,6 @@ import { QueryRow } from './QueryRow';
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactElement {
   const { t } = useLocale();
-  const openTab = useOpenTab();
   const { recentSearches } = useUserData();
   const searches = useNewestFirst(recentSearches);
 
@@ -27,12 +25,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
     return (
       <ScrollBody>
         <StateView icon="magnify" title={t('search.introTitle')} message={t('search.introMessage')}>
-          <ActionButton
-            mode="outlined"
-            icon="barcode-scan"
-            label={t('scan.title')}
-            onPress={() => openTab('Scan')}
-          />
+          <OpenScanButton mode="outlined" />
         </StateView>
       </ScrollBody>
     );
