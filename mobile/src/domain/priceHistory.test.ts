@@ -190,6 +190,12 @@ describe('results without a chart', () => {
     expect(summarizeHistory([], 90, buildContext())).toBe('noHistory');
   });
 
+  it('is outOfStock when only a hidden store has a series', () => {
+    const context = buildContext({ visibleStores: buildStores('de') });
+
+    expect(summarizeHistory([buildSeries('uk', [30, 1000])], 90, context)).toBe('outOfStock');
+  });
+
   it('is noHistory with less than a day of data', () => {
     expect(summarizeHistory([buildSeries('de', [0.9, 1000])], 90, buildContext())).toBe(
       'noHistory',

@@ -37,6 +37,8 @@ export function summarizeHistory(
   context: PricingContext,
 ): HistoryResult {
   const visibleSeries = allSeries.filter(({ storeId }) => isStoreVisible(storeId, context));
+  if (visibleSeries.length === 0 && allSeries.length > 0) return 'outOfStock';
+
   const conversion = selectConversion(
     visibleSeries.map(({ currency }) => currency),
     context,
