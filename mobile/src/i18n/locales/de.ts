@@ -104,7 +104,7 @@ export const de: Dictionary = {
     savings: 'Top-Ersparnis',
     gems: 'Geheimtipps',
     allCategories: 'Alle',
-    drop: '{{percent}} Preissenkung {{inCountry}}',
+    drop: 'Preis −{{percent}} {{inCountry}}',
     offline: 'Offline. Stand der Deals: {{time}}',
     refreshFailed: 'Aktualisierung fehlgeschlagen. Stand der Deals: {{time}}',
     emptyTitle: 'Heute keine Deals in dieser Kategorie',

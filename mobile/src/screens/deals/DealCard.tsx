@@ -15,7 +15,6 @@ import type { RankedDeal } from '../../domain/dealRanking';
 import { useLocale } from '../../i18n/useLocale';
 import { useOpenProduct } from '../../navigation/useOpenProduct';
 import { radii, spacing } from '../../theme/geometry';
-import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { CARD_IMAGE_HEIGHT, CELL_PADDING } from './gridGeometry';
 
 interface DealCardProps {
@@ -59,7 +58,7 @@ export const DealCard = memo(function DealCard({ deal, receivedAt }: DealCardPro
                 color="primary"
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                maxFontSizeMultiplier={1}
               >
                 {lead.price}
               </AppText>
