@@ -173,3 +173,17 @@ describe('findDeliveredWinner', () => {
     expect(findDeliveredWinner(buildListing(offers), buildContext())).toBeNull();
   });
 });
+
+describe('before the categories have loaded', () => {
+  const offers = [buildShippedOffer('fr', 9000, 2000), buildShippedOffer('de', 10_000, 0)];
+
+  it('the comparison has store prices', () => {
+    expect(compareDeliveredPrices(offers, { reducedVatCategoryIds: null }).priceMode).toBe('store');
+  });
+
+  it('there is no delivered winner', () => {
+    const context = buildContext({ reducedVatCategoryIds: null });
+
+    expect(findDeliveredWinner(buildListing(offers), context)).toBeNull();
+  });
+});

@@ -22,7 +22,8 @@ export interface PricingContext {
   priceMode: PriceMode;
   deliveryCountryCode: string;
   cardFeePercent: number;
-  reducedVatCategoryIds: string[];
+  /** Null until the categories have loaded. */
+  reducedVatCategoryIds: string[] | null;
   now: number;
 }
 
@@ -49,11 +50,8 @@ export interface Comparison {
 }
 
 export function compareOffers(listing: ComparableListing, context: PricingContext): Comparison {
-  const comparison = compareInMode(listing, context, context.priceMode);
-  if (context.priceMode === 'delivered' && !comparison.pricedRows.some(isRankedRow)) {
-    return compareInMode(listing, context, 'store');
-  }
-  return comparison;
+  const delivered = context.priceMode === 'delivered' ? compareDelivered(listing, context) : null;
+  return delivered ?? compareInMode(listing, context, 'store');
 }
 
 /** Returns the store that is cheapest once delivered, when another is cheapest before delivery. */
@@ -62,8 +60,16 @@ export function findDeliveredWinner(
   context: PricingContext,
 ): Store | null {
   const storeBest = compareInMode(listing, context, 'store').best;
-  const deliveredBest = compareInMode(listing, context, 'delivered').best;
+  const deliveredBest = compareDelivered(listing, context)?.best;
   return deliveredBest && deliveredBest.store !== storeBest?.store ? deliveredBest.store : null;
+}
+
+/** Returns null when no estimate is complete, or when it is unknown whether VAT is reduced. */
+function compareDelivered(listing: ComparableListing, context: PricingContext): Comparison | null {
+  if (context.reducedVatCategoryIds === null) return null;
+
+  const comparison = compareInMode(listing, context, 'delivered');
+  return comparison.pricedRows.some(isRankedRow) ? comparison : null;
 }
 
 function compareInMode(
@@ -131,7 +137,7 @@ function createRows(
   const deliveryOptions = {
     countryCode: context.deliveryCountryCode,
     cardFeePercent: context.cardFeePercent,
-    hasReducedVat: context.reducedVatCategoryIds.includes(product.categoryId),
+    hasReducedVat: context.reducedVatCategoryIds?.includes(product.categoryId) ?? false,
     rates: conversion.rates,
   };
   const pricedRows: PricedRow[] = [];

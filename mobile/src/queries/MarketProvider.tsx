@@ -49,12 +49,11 @@ export function MarketProvider({ children }: PropsWithChildren): ReactElement {
         homeStoreId,
         currency,
         rates: rates ?? null,
-        // Without the categories, a reduced VAT rate would be adjusted as a standard one.
-        priceMode: categories ? priceMode : 'store',
+        priceMode,
         deliveryCountryCode: deliveryCountryCode ?? homeStore?.countryCode ?? '',
         cardFeePercent,
         reducedVatCategoryIds:
-          categories?.flatMap((item) => (item.reducedVat ? item.id : [])) ?? [],
+          categories?.flatMap((item) => (item.reducedVat ? item.id : [])) ?? null,
         now,
       },
     };

@@ -22,13 +22,12 @@ interface PriceModeSwitchProps {
 /** The switch between store and delivered prices, with the notes that sit above the table. */
 export function PriceModeSwitch({ listing, comparison }: PriceModeSwitchProps): ReactElement {
   const { t, getCountryName } = useLocale();
-  const { pricing, categories } = useMarket();
+  const { pricing } = useMarket();
   const selectedMode = useSetting('priceMode');
   const updateSettings = useUpdateSettings();
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const isDeliveredSelected = selectedMode === 'delivered';
-  // The estimate needs the categories, which say where VAT is reduced.
-  const canHintWinner = !isDeliveredSelected && !comparison.isExpired && categories.length > 0;
+  const canHintWinner = !isDeliveredSelected && !comparison.isExpired;
   const winner = canHintWinner ? findDeliveredWinner(listing, pricing) : null;
 
   function getModeLabel(mode: PriceMode): string {
