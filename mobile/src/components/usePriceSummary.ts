@@ -13,7 +13,7 @@ interface PriceSummary {
 
 /** The texts that a card or row shows for a comparison. */
 export function usePriceSummary(comparison: Comparison): PriceSummary {
-  const { t, formatMoney, formatPercent, getCountryName } = useLocale();
+  const { t, formatMoney, formatPercent, getCountryName, getPriceModeLabel } = useLocale();
   const isDeliveredSelected = useSetting('priceMode') === 'delivered';
   const { pricedRows, saving, isExpired, priceMode, isOnlyInHiddenStores } = comparison;
 
@@ -24,12 +24,12 @@ export function usePriceSummary(comparison: Comparison): PriceSummary {
   }
 
   const { countryCode } = leadRow.store;
-  const country = getCountryName(countryCode);
-  const modeKey = priceMode === 'delivered' ? 'prices.delivered' : 'prices.beforeDelivery';
   const lead = {
     price: formatMoney(leadRow.total),
     countryCode,
-    store: isDeliveredSelected ? t(modeKey, { country }) : country,
+    store: isDeliveredSelected
+      ? getPriceModeLabel(countryCode, priceMode)
+      : getCountryName(countryCode),
   };
   const leadLabel = `${lead.price}, ${lead.store}`;
 

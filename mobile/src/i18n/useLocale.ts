@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize';
 import { useTranslation } from 'react-i18next';
 
 import { isKnownCountry } from '../domain/countries';
+import type { PriceMode } from '../domain/settings';
 import { createDateFormat, type DateFormat } from './dateFormat';
 import { createNumberFormat, type NumberFormat } from './numberFormat';
 
@@ -11,6 +12,8 @@ export interface Locale extends NumberFormat, DateFormat {
   t: TFunction;
   /** Falls back to the code for a country outside Europe. */
   getCountryName(countryCode: string, form?: 'name' | 'in' | 'to'): string;
+  /** Names a store with the kind of its price: "France, before delivery". */
+  getPriceModeLabel(countryCode: string, priceMode: PriceMode): string;
   getCategoryName(categoryId: string): string;
   sortByCountryName<T extends { countryCode: string }>(items: T[]): T[];
 }
@@ -34,6 +37,10 @@ function createLocale(language: string, t: TFunction): Locale {
     ...createDateFormat(localeTag, t),
     t,
     getCountryName,
+    getPriceModeLabel: (countryCode, priceMode) =>
+      t(priceMode === 'delivered' ? 'prices.delivered' : 'prices.beforeDelivery', {
+        country: getCountryName(countryCode),
+      }),
     getCategoryName: (categoryId) =>
       t(`categories.${categoryId}`, { defaultValue: t('categories.other') }),
     sortByCountryName: (items) =>

@@ -17,10 +17,9 @@ interface BestPriceCardProps {
 }
 
 export function BestPriceCard({ comparison, leadRow }: BestPriceCardProps): ReactElement {
-  const { t, formatMoney, getCountryName } = useLocale();
+  const { t, formatMoney, getCountryName, getPriceModeLabel } = useLocale();
   const { priceMode, pricedRows, best, home, saving, isExpired } = comparison;
   const { countryCode } = leadRow.store;
-  const modeKey = priceMode === 'delivered' ? 'prices.delivered' : 'prices.beforeDelivery';
 
   function getCaption(): string | null {
     if (isExpired) return t('prices.lastKnown');
@@ -38,7 +37,7 @@ export function BestPriceCard({ comparison, leadRow }: BestPriceCardProps): Reac
       <View style={styles.storeLine}>
         <Flag countryCode={countryCode} size={16} />
         <AppText variant="note" color="secondaryText" style={styles.storeName}>
-          {t(modeKey, { country: getCountryName(countryCode) })}
+          {getPriceModeLabel(countryCode, priceMode)}
         </AppText>
         {saving && !isExpired && <DiscountBadge isLarge percent={saving.percent} />}
       </View>

@@ -40,7 +40,7 @@ export function useRowTexts(row: PricedRow, comparison: Comparison): RowTexts {
   const difference = home && !isHome && isRankedRow(row) ? subtractTotals(row, home) : null;
   const differenceText = difference?.amount ? formatSignedMoney(difference) : null;
   const samePriceLabel = difference?.amount === 0 ? t('product.samePrice') : null;
-  const homeLabel = isHome ? t('market.yourMarket') : samePriceLabel;
+  const zeroDifferenceLabel = isHome ? t('market.yourMarket') : samePriceLabel;
 
   const labelParts = [
     name,
@@ -48,13 +48,13 @@ export function useRowTexts(row: PricedRow, comparison: Comparison): RowTexts {
     total,
     localPrice !== total && localPrice,
     differenceText && t('product.differenceLabel', { difference: differenceText }),
-    homeLabel,
+    zeroDifferenceLabel,
   ];
   return {
     name,
     total,
     localPrice,
-    difference: homeLabel ?? differenceText,
+    difference: zeroDifferenceLabel ?? differenceText,
     isBelowHome: difference !== null && difference.amount < 0,
     isBest,
     accessibilityLabel: labelParts.filter(Boolean).join(', '),
